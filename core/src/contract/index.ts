@@ -1,0 +1,3 @@
+export * from './refusals';
+export * from './route';
+export * from './values';

@@ -1,0 +1,4 @@
+export * from './rates';
+export * from './routes';
+export * from './schemas';
+export * from './terms';

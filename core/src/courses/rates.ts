@@ -1,0 +1,20 @@
+import type { Block, Counts } from '../attendance';
+
+type Tally = Pick<Counts, 'present' | 'absent'>;
+
+/** Justified marks count on neither side. */
+export const rateOf = ({ present, absent }: Tally) =>
+  present + absent > 0 ? present / (present + absent) : null;
+
+export const isAtRisk = (rate: number | null, minimum: number) => rate !== null && rate < minimum;
+
+export const countsTowardsRate = (block: Pick<Block, 'state'>) => block.state === 'closed';
+
+export function courseRate(blocks: readonly Pick<Block, 'state' | 'counts'>[]) {
+  const total = { present: 0, absent: 0 };
+  for (const { counts } of blocks.filter(countsTowardsRate)) {
+    total.present += counts.present;
+    total.absent += counts.absent;
+  }
+  return rateOf(total);
+}

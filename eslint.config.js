@@ -1,0 +1,77 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+/** Imports point one way: each layer names what it may not reach. */
+const forbidImports = (files, group, message) => ({
+  files,
+  ignores: ['**/*.test.*', '**/testing/**'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/generated/',
+    '**/.expo/',
+    '.data/',
+    'app/android/',
+    'app/ios/',
+    'test-results/',
+  ]),
+  {
+    files: ['app/**', 'console/**'],
+    extends: [expo],
+    settings: { 'import/resolver': { typescript: { project: 'app' } } },
+  },
+  { files: ['**/*.{ts,tsx,mjs,js}'], extends: [typescript.configs.strict] },
+  {
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-invalid-void-type': 'off',
+      // The type checker already resolves every import, and these parse each dependency again.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['app/*.js', 'app/**/*.test.*', 'app/**/testing/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['app/src/**'],
+    ignores: ['app/src/ui/theme.ts', '**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colours come from the theme.',
+        },
+      ],
+    },
+  },
+  forbidImports(
+    ['core/src/**'],
+    ['node:*', '@university-staff/*', 'react*'],
+    'core is pure and depends on nothing of ours.',
+  ),
+  forbidImports(
+    ['server/src/{platform,outside}/**'],
+    ['**/features', '**/features/**', '**/demo/**'],
+    'Features use this layer, not the reverse.',
+  ),
+  forbidImports(
+    ['server/src/features/**'],
+    ['**/demo/**', '**/commands/**'],
+    'Only the demo command uses the demo.',
+  ),
+  forbidImports(
+    ['app/src/{platform,ui}/**'],
+    ['**/features/**', '@/navigation/**'],
+    'Features use this layer, not the reverse.',
+  ),
+);

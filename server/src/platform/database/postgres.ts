@@ -1,0 +1,66 @@
+import { PrismaPg } from '@prisma/adapter-pg';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { PrismaClient } from '../../generated/prisma/client';
+import { migrate, requireMode } from './migrate';
+import { parsers } from './parsers';
+import type { Database, DatabaseMode, Sql } from './types';
+
+const types: pg.CustomTypesConfig = {
+  getTypeParser: (id) => parsers[id] ?? pg.types.getTypeParser(id),
+};
+
+const sqlOn =
+  (client: pg.Pool | pg.PoolClient): Sql =>
+  async (statement, values = []) => {
+    const query = typeof statement === 'string' ? { text: statement } : statement;
+    return (await client.query({ ...query, values: [...values], types })).rows;
+  };
+
+async function withClient<Result>(pool: pg.Pool, work: (client: pg.PoolClient) => Promise<Result>) {
+  const client = await pool.connect();
+  try {
+    return await work(client);
+  } finally {
+    client.release();
+  }
+}
+
+export async function openPostgres(url: string, mode: DatabaseMode, log: Logger): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    // On a database set to a local zone, Prisma's adapter would store instants hours off.
+    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  });
+  // A connection that breaks emits an error, which would end the process if nothing listened.
+  pool.on('error', (error) => log.warn({ cause: error.message }, 'Lost a database connection'));
+  pool.on('connect', (client) => client.on('error', () => undefined));
+
+  const prisma = new PrismaClient({ adapter: new PrismaPg(pool) });
+  const db: Database = {
+    prisma,
+    sql: sqlOn(pool),
+    transaction: (work) =>
+      withClient(pool, async (client) => {
+        await client.query('BEGIN');
+        try {
+          const result = await work(sqlOn(client));
+          await client.query('COMMIT');
+          return result;
+        } catch (error) {
+          // If the connection is gone, so is the transaction, and the first error says why.
+          await client.query('ROLLBACK').catch(() => undefined);
+          throw error;
+        }
+      }),
+    async close() {
+      await prisma.$disconnect();
+      await pool.end();
+    },
+  };
+  await withClient(pool, migrate);
+  await requireMode(db, mode);
+  return db;
+}

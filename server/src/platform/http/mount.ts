@@ -1,0 +1,48 @@
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
+import type { z } from 'zod';
+import { Refusal } from '../errors';
+import type { Content, Endpoint, Guards } from './endpoint';
+
+const readJson = express.json({ limit: '1mb' });
+// A roster shrinks to a tenth, which matters on a hall's Wi-Fi.
+const compress = compression({ level: 1, threshold: '4kb' });
+
+function parse(schema: z.ZodType | undefined, value: unknown) {
+  const result = schema?.safeParse(value);
+  if (!result || result.success) return result?.data;
+  const problems = result.error.issues
+    .slice(0, 5)
+    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message));
+  throw new Refusal('invalid', problems.join('; '));
+}
+
+function answer({ route, handler }: Endpoint, guards: Guards): RequestHandler {
+  const guard = guards[route.access];
+  return async (request, response) => {
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+    const call = {
+      ...(await guard(token)),
+      params: parse(route.params, request.params),
+      query: route.query && parse(route.query, request.query),
+      body: parse(route.body, request.body),
+      request,
+      response,
+    };
+    const reply = await handler(call as never);
+    response.setHeader('Cache-Control', 'no-store');
+    if (reply === undefined) return void response.status(204).end();
+    if (!route.media) return void response.json(reply);
+    const { content, fileName } = reply as Content;
+    if (fileName) response.attachment(fileName);
+    response.setHeader('Content-Type', route.media).send(content);
+  };
+}
+
+export function mountEndpoints(app: Express, endpoints: readonly Endpoint[], guards: Guards) {
+  for (const endpoint of endpoints) {
+    const { method, path, access, body } = endpoint.route;
+    const before = [...(access === 'student' ? [] : [compress]), ...(body ? [readJson] : [])];
+    app[method](path, ...before, answer(endpoint, guards));
+  }
+}
