@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { Id, Instant, route } from '../contract';
+import { resourceRoutes } from '../admin';
+import { Id, Instant, requiredText, route } from '../contract';
 
 export const NewsItem = z
   .object({
@@ -38,3 +39,27 @@ export const newsRoutes = {
     reply: z.array(NewsItem),
   }),
 };
+
+export const NewsInput = z.object({
+  title: requiredText(200),
+  body: requiredText(20_000),
+  sourcePortal: requiredText(100),
+  // It becomes a step of a URL's path, where "." and ".." would lead to another page of the portal.
+  sourceRef: requiredText(200)
+    .refine((ref) => ref !== '.' && ref !== '..', 'Not a reference')
+    .describe('The reference that the portal is asked to confirm'),
+  publishedAt: Instant.nullish().describe('Default: now'),
+});
+export type NewsInput = z.infer<typeof NewsInput>;
+
+export const NewsRecord = NewsItem.omit({ block: true })
+  .extend({
+    sourceRef: z.string(),
+    confirmation: z
+      .enum(['pending', 'confirmed', 'unconfirmed'])
+      .describe('`pending` until the portal answers; `unconfirmed` if it does not know the reference'),
+  })
+  .meta({ id: 'NewsRecord' });
+export type NewsRecord = z.infer<typeof NewsRecord>;
+
+export const newsResource = resourceRoutes('news', { input: NewsInput, stored: NewsRecord });
