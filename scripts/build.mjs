@@ -1,0 +1,3 @@
+import { EVERYTHING, SERVER, setUp } from './setup/index.mjs';
+
+await setUp(process.argv.includes('--api-only') ? SERVER : EVERYTHING);
