@@ -1,0 +1,1 @@
+export { isOnline, onResume, useForeground, useOnline } from './store';

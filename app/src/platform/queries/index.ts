@@ -1,0 +1,1 @@
+export { invalidateRoutes, queryClient, routeQuery } from './client';
