@@ -1,0 +1,2 @@
+export const NotifyScreen = () => null;
+export const prefetch = (): Promise<unknown> => Promise.resolve();

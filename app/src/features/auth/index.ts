@@ -1,0 +1,2 @@
+export const SignInScreen = () => null;
+export const prefetch = (): Promise<unknown> => Promise.resolve();

@@ -1,0 +1,3 @@
+export const CoursesScreen = () => null;
+export const CourseScreen = () => null;
+export { prefetch } from './queries';

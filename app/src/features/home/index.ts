@@ -1,0 +1,2 @@
+export const HomeScreen = () => null;
+export const prefetch = (): Promise<unknown> => Promise.resolve();

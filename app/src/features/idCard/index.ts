@@ -1,0 +1,2 @@
+export const IdCardScreen = () => null;
+export const prefetch = (): Promise<unknown> => Promise.resolve();

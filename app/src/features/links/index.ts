@@ -1,0 +1,2 @@
+export const LinksScreen = () => null;
+export const prefetch = (): Promise<unknown> => Promise.resolve();

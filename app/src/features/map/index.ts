@@ -1,0 +1,2 @@
+export const MapScreen = () => null;
+export const prefetch = (): Promise<unknown> => Promise.resolve();

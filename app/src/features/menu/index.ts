@@ -1,0 +1,2 @@
+export const MenuScreen = () => null;
+export const prefetch = (): Promise<unknown> => Promise.resolve();

@@ -1,0 +1,3 @@
+export const NewsScreen = () => null;
+export const NewsItemScreen = () => null;
+export const prefetch = (): Promise<unknown> => Promise.resolve();

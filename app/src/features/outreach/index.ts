@@ -1,0 +1,3 @@
+export const OutreachScreen = () => null;
+export const ActivityScreen = () => null;
+export const prefetch = (): Promise<unknown> => Promise.resolve();

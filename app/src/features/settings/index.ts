@@ -1,0 +1,2 @@
+export const SettingsScreen = () => null;
+export const prefetch = (): Promise<unknown> => Promise.resolve();

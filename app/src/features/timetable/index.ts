@@ -1,0 +1,2 @@
+export const TimetableScreen = () => null;
+export const prefetch = (): Promise<unknown> => Promise.resolve();

@@ -1,0 +1,37 @@
+/** Lower case without accents, so that "nunez" finds "Núñez". */
+export const fold = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/** A test for texts that hold every word of the search, in any order. An empty search matches all. */
+export function searchFor(search: string) {
+  const words = fold(search)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+  return (...texts: string[]) => {
+    if (words.length === 0) return true;
+    const searched = fold(texts.join(' '));
+    return words.every((word) => searched.includes(word));
+  };
+}
+
+/** A name's words with the given names first. Students' names come as "family names, given names". */
+function nameParts(name: string) {
+  const parts = name.includes(',') ? name.split(',').reverse() : name.trim().split(/\s+/);
+  return parts.map((part) => part.trim());
+}
+
+export const givenNameOf = (name: string) => nameParts(name)[0] ?? '';
+
+export const initialsOf = (name: string) =>
+  nameParts(name)
+    .slice(0, 2)
+    .map(([initial = '']) => initial.toUpperCase())
+    .join('');
+
+export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Joins the parts that exist with a middle dot. */
+export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');

@@ -1,0 +1,35 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from './Chip';
+import type { ChoiceProps } from './choice';
+import { Row } from './Stack';
+import { space } from './theme';
+
+/** One choice among chips. The row runs to the screen's edges and scrolls sideways. */
+export function Chips<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      <Row role="radiogroup" aria-label={label} style={styles.row}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips' touch targets are taller than they look, so the row gives that height back.
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter, marginVertical: -space.xs },
+  row: { paddingHorizontal: space.gutter },
+});

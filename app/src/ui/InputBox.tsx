@@ -1,0 +1,58 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Row } from './Stack';
+import { colors, fonts, size, space, surface } from './theme';
+
+export interface InputBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  invalid?: boolean;
+}
+
+/** The bordered input that text fields and search share. Its border shows the focus. */
+export function InputBox({ leading, trailing, invalid, onFocus, onBlur, ...input }: InputBoxProps) {
+  const [focused, setFocused] = useState(false);
+  return (
+    <Row style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+      {leading}
+      <TextInput
+        placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={2}
+        aria-invalid={invalid}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, input.multiline && styles.multiline]}
+      />
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { ...surface, paddingLeft: space.card, paddingRight: space.xs },
+  focused: { borderColor: colors.ink },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.field - 2,
+    paddingVertical: space.md,
+    paddingLeft: 0,
+    paddingRight: space.between,
+    fontFamily: fonts.regular,
+    // Below 16, Safari zooms the page on focus.
+    fontSize: 16,
+    color: colors.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 120, textAlignVertical: 'top' },
+});

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { radius, size, space, type Tone, tones } from './theme';
+import { Touchable } from './Touchable';
+
+const toneIcons: Record<Tone, IconName> = {
+  success: 'checkmark-circle',
+  danger: 'alert-circle',
+  info: 'information-circle',
+  warning: 'warning',
+  accent: 'information-circle',
+  neutral: 'information-circle-outline',
+};
+
+interface Props {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Makes the whole notice a button, with a chevron. */
+  onPress?: () => void;
+  /** A text button at the right, such as Retry or Undo. */
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({ message, tone = 'neutral', icon = toneIcons[tone], onPress, action }: Props) {
+  const { text, fill, border } = tones[tone];
+  const style = [styles.notice, { backgroundColor: fill, borderColor: border }];
+  const content = (
+    <>
+      <Icon name={icon} size={18} color={text} />
+      <Text variant="strong" color={text} style={styles.message}>
+        {message}
+      </Text>
+    </>
+  );
+  if (onPress) {
+    return (
+      <Touchable aria-label={message} onPress={onPress} style={style}>
+        {content}
+        <Icon name="chevron-forward" size={18} color={text} />
+      </Touchable>
+    );
+  }
+  return (
+    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={style}>
+      {content}
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="metaStrong" color={text} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.between,
+    paddingHorizontal: space.card,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  message: { flex: 1, fontSize: 14, paddingVertical: space.md },
+  action: { minHeight: size.target, minWidth: size.target, alignItems: 'center', justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});

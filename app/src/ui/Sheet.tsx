@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { colors, radius, size, space } from './theme';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  /** Also called by a tap outside, Android's back button and the Escape key. */
+  onClose: () => void;
+  /** Scrolls when it is long. */
+  children?: ReactNode;
+  /** Buttons that stay in view. A sheet without them gets a close button. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ visible, title, message, onClose, children, footer }: SheetProps) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={visible}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + size.target }]}>
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: bottom + space.gutter }]}
+        >
+          <Row style={styles.gutter}>
+            <Stack grow gap="xs">
+              <Text variant="heading" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {message ? <Text color="muted">{message}</Text> : null}
+            </Stack>
+            {footer ? null : <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+          </Row>
+          {children ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.gutter}
+            >
+              {children}
+            </ScrollView>
+          ) : null}
+          {footer ? <View style={styles.gutter}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: size.column,
+    flexShrink: 1,
+    gap: space.card,
+    paddingTop: space.gutter,
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  gutter: { paddingHorizontal: space.gutter, gap: space.sm },
+});
