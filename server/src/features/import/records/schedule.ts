@@ -1,0 +1,53 @@
+import { dayAt } from '../../../platform/zone';
+import type { Slot } from '../blocks/timetable';
+import { isWeekly, WEEKDAY_NAMES } from '../files/dates';
+import type { Run } from '../run';
+import { reject, requireKnown } from './checks';
+import { saveLists } from './lists';
+import { findSections } from './sections';
+import { compare, count, type Table } from './tables';
+
+export const SCHEDULE: Table<Slot> = {
+  name: 'schedule_slots',
+  key: ['section_id', 'day', 'block_no'],
+  values: ['room', 'own_section_only'],
+};
+
+async function rejectDatesOutsideTerm(run: Run) {
+  const rows = run.input.schedule;
+  const dated = rows.sound.filter((row) => !isWeekly(row));
+  const sections = await findSections(run, dated, (row) => row.section_id);
+  await reject(run, rows, 'day', ({ section_id = '', day }) => {
+    const term = sections.get(section_id);
+    if (!term || !day || isWeekly({ day })) return false;
+    return (day < term.start || day > term.end) && `${day} is outside the term, ${term.start} to ${term.end}`;
+  });
+}
+
+export async function saveSchedule(run: Run) {
+  await requireKnown(run, run.input.schedule, 'section_id', 'sections');
+  await rejectDatesOutsideTerm(run);
+  const today = dayAt(run.timeZone, run.clock.now());
+
+  await saveLists(run, SCHEDULE, run.input.schedule.sound, ({ id: sectionId, courseId }, given, stored) => {
+    const wanted = given.map((row) => ({ ...row, own_section_only: row.own_section_only ?? false }));
+    const difference = compare(SCHEDULE, stored, wanted);
+    count(run.changes.schedule, difference);
+    if (Object.values(difference).some((slots) => slots.length > 0)) run.stale.courses.add(courseId);
+    if (stored.length === 0) run.stale.firstSchedules.add(sectionId);
+
+    const added = new Set(difference.added);
+    for (const row of wanted) {
+      if (stored.length === 0 || !added.has(row) || isWeekly(row) || row.day >= today) continue;
+      run.notes.add(row, 'day', `${row.day} has passed, so this make-up class gets no block`);
+    }
+    const items = difference.removed
+      .filter(isWeekly)
+      .map(({ day, block_no }) => `${WEEKDAY_NAMES[Number(day) - 1]} ${block_no}`);
+    if (items.length > 0) {
+      const message = `${sectionId} no longer meets on ${items.join(', ')}`;
+      run.removals.push({ sectionId, kind: 'slots', items, message });
+    }
+    return difference;
+  });
+}

@@ -1,0 +1,54 @@
+import { addDays } from '@university-staff/core/calendar';
+
+/** One unbroken time in a section, both days included. */
+export interface Stay {
+  from: string;
+  to: string | null;
+}
+
+export interface ListDays {
+  /** The section's own today, which never leaves its term. */
+  today: string;
+  /** When a student without dates starts: the term's first day in a first list, and else today. */
+  joining: string;
+}
+
+export const lastsUntil = ({ to }: Pick<Stay, 'to'>, day: string) => to === null || to >= day;
+
+export const overlap = (a: Stay, b: Stay) => lastsUntil(a, b.from) && lastsUntil(b, a.from);
+
+/** Where a row without a first day starts: with the stay that it continues, if there is one. */
+function startOf(to: string | null, stored: readonly Stay[], { today, joining }: ListDays) {
+  // A stay that ended yesterday goes on unbroken, so a drop can be taken back on the same day.
+  const reach = addDays(to !== null && to < today ? to : today, -1);
+  const candidates = stored.filter(({ from }) => lastsUntil({ to }, from));
+  const continued = candidates.find((stay) => lastsUntil(stay, reach));
+  return (continued ?? (to !== null && to < today ? candidates.at(-1) : undefined))?.from ?? joining;
+}
+
+/** A student's stays after a list gave these rows for them, or none. `stored` is in date order. */
+export function reviseStays(
+  stored: readonly Stay[],
+  given: readonly Partial<{ from: string | null; to: string | null }>[],
+  days: ListDays,
+) {
+  const yesterday = addDays(days.today, -1);
+  const dated = given.flatMap(({ from, to = null }) => (from ? [{ from, to }] : []));
+  const unclaimed = stored.filter(
+    (stay) => !dated.some((other) => overlap(stay, other) && other.from === stay.from),
+  );
+  const undated = given
+    .filter(({ from }) => !from)
+    .map(({ to = null }) => ({ from: startOf(to, unclaimed, days), to }))
+    .filter((stay) => lastsUntil(stay, stay.from) && !dated.some(({ from }) => from === stay.from));
+  const listed = [...dated, ...undated];
+  // What the list does not mention is history if it has begun, and is dropped if it has not.
+  const past = stored
+    .filter((stay) => stay.from < days.today)
+    .map((stay) =>
+      lastsUntil(stay, days.today) ? { stay, kept: { ...stay, to: yesterday } } : { stay, kept: stay },
+    )
+    .filter(({ stay }) => !listed.some((other) => overlap(stay, other)))
+    .map(({ kept }) => kept);
+  return [...past, ...listed];
+}
