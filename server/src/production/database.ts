@@ -6,25 +6,17 @@ import type { Database } from '../platform/database/types';
 import { SetupError } from '../platform/errors';
 import { createLog } from '../platform/log';
 import { DEFAULT_SETTINGS } from '../platform/settings';
-import { loadEnvironment, parseSettings } from './environment';
+import { loadEnvironment, parseSettings, readWith } from './environment';
 
 // A refused sign-in, a database that does not exist, and missing rights.
 const ACCESS_ERRORS = /^(28|3D|42501)/;
 
-function isTimeZone(timeZone: string) {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
-
 export const DatabaseSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be an address that starts with postgres://'),
-  TIME_ZONE: z
-    .string()
-    .refine(isTimeZone, `must be a zone such as ${DEFAULT_SETTINGS.timeZone}`)
-    .default(DEFAULT_SETTINGS.timeZone),
+  TIME_ZONE: readWith(
+    `must be a zone such as ${DEFAULT_SETTINGS.timeZone}`,
+    (timeZone) => new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone,
+  ).default(DEFAULT_SETTINGS.timeZone),
 });
 
 /** Connects and migrates. What the operator can cure is told without a stack trace. */

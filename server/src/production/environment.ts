@@ -24,9 +24,15 @@ export function parseSettings<Schema extends z.ZodType>(schema: Schema, environm
   );
 }
 
-export const urlOf = (...schemes: string[]) =>
-  z
-    .string()
-    .refine((text) => URL.canParse(text) && schemes.some((scheme) => text.startsWith(`${scheme}://`)), {
-      error: `must be an address that starts with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}`,
-    });
+/** A setting that `read` makes into a value. It is wrong if `read` throws or gives nothing. */
+export const readWith = <Value>(message: string, read: (text: string) => Value | undefined) =>
+  z.string().transform((text, context) => {
+    try {
+      const value = read(text);
+      if (value !== undefined) return value;
+    } catch {
+      // Reported below, in words that do not repeat the value.
+    }
+    context.addIssue(message);
+    return z.NEVER;
+  });

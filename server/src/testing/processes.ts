@@ -43,7 +43,8 @@ export function startProcess(command: string, args: string[], options: SpawnOpti
   const ended = new Promise<number | null>((resolve) => child.on('close', resolve)).finally(
     () => (hasEnded = true),
   );
-  cleanUps.push(() => child.kill('SIGKILL'));
+  const kill = () => child.kill(options.killSignal ?? 'SIGKILL');
+  cleanUps.push(kill);
 
   return {
     child,
@@ -56,7 +57,7 @@ export function startProcess(command: string, args: string[], options: SpawnOpti
         const result = await probe();
         if (result) return result;
       }
-      child.kill('SIGKILL');
+      kill();
       throw new Error(`${command} did not get ready:\n${output.slice(-4000)}`);
     },
     stop(signal: NodeJS.Signals = 'SIGTERM') {

@@ -29,8 +29,11 @@ export async function saveAdmin(db: Database, { username, password }: Credential
 
 export async function signInAdmin(context: Context, { username, password }: Credentials, address?: string) {
   const account = await context.db.prisma.admin.findUnique({ where: { username } });
-  await checkPassword(context, { kind: 'admin', username, address }, () =>
-    bcrypt.compare(password, account?.passwordHash ?? NO_ACCOUNT_HASH),
+  await checkPassword(
+    context,
+    { kind: 'admin', username, address },
+    async () =>
+      !bcrypt.truncates(password) && bcrypt.compare(password, account?.passwordHash ?? NO_ACCOUNT_HASH),
   );
   if (!account) throw new Refusal('bad_credentials');
   const token = adminTokens(context).sign(
