@@ -18,3 +18,7 @@ export function courseRate(blocks: readonly Pick<Block, 'state' | 'counts'>[]) {
   }
   return rateOf(total);
 }
+
+/** A student at risk is rounded down, so that 74.6% never reads as the 75% that they are below. */
+export const wholePercent = (rate: number, atRisk = false) =>
+  atRisk ? Math.floor(Number((rate * 100).toFixed(6))) : Math.round(rate * 100);

@@ -11,7 +11,7 @@ const PRISMA_CODES = new Set(['P1001', 'P1002', 'P1008', 'P1017', 'P2024', 'P202
 const SQL_STATES = /^(08|40|53|57)/;
 // The driver gives these no code.
 const MESSAGES =
-  /Connection terminated|timeout exceeded when trying to connect|not queryable|database system is/;
+  /Connection terminated|timeout exceeded when trying to connect|Query read timeout|not queryable|database system is/;
 
 /** Whether the database failed in a way that trying again can cure. */
 export function isOutage(error: unknown) {

@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { PrismaClient } from '../../generated/prisma/client';
 import { migrate, requireMode } from './migrate';
 import { parsers } from './parsers';
-import type { Database, DatabaseMode, Sql } from './types';
+import type { Database, DatabaseMode, Prepared, Sql } from './types';
 
 const types: pg.CustomTypesConfig = {
   getTypeParser: (id) => parsers[id] ?? pg.types.getTypeParser(id),
@@ -13,8 +13,10 @@ const types: pg.CustomTypesConfig = {
 const sqlOn =
   (client: pg.Pool | pg.PoolClient): Sql =>
   async (statement, values = []) => {
-    const query = typeof statement === 'string' ? { text: statement } : statement;
-    return (await client.query({ ...query, values: [...values], types })).rows;
+    const { name, text, timeout }: Partial<Prepared> =
+      typeof statement === 'string' ? { text: statement } : statement;
+    const query = { name, text, values: [...values], types, query_timeout: timeout };
+    return (await client.query(query)).rows;
   };
 
 async function withClient<Result>(pool: pg.Pool, work: (client: pg.PoolClient) => Promise<Result>) {

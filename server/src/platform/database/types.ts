@@ -4,6 +4,8 @@ import type { PrismaClient } from '../../generated/prisma/client';
 export interface Prepared {
   name: string;
   text: string;
+  /** Milliseconds after which the connection is given up as dead. */
+  timeout?: number;
 }
 
 /** Runs one statement. Dates come back as YYYY-MM-DD, instants as RFC 3339 in UTC, bigints as numbers. */
