@@ -5,6 +5,7 @@ import { importFiles } from './importFiles';
 import { receiveFiles } from './upload';
 
 export type { ImportFile } from './files';
+export { WEEKDAY_NAMES } from './files/dates';
 export { importFiles };
 
 export const termImport: Feature = ({ db, clock, settings: { timeZone } }) => {
