@@ -23,7 +23,13 @@ const adminTokens = ({ settings }: Context) =>
 const stampOf = (passwordHash: string) => createHash('sha256').update(passwordHash).digest('base64url');
 
 export async function saveAdmin(db: Database, { username, password }: Credentials, role: AdminRole) {
-  const account = { passwordHash: await bcrypt.hash(password, BCRYPT_COST), role };
+  const existing = await db.prisma.admin.findUnique({ where: { username } });
+  // A new hash ends the account's sessions, so the same password keeps the one it has.
+  const isSame = existing && (await bcrypt.compare(password, existing.passwordHash));
+  const account = {
+    passwordHash: isSame ? existing.passwordHash : await bcrypt.hash(password, BCRYPT_COST),
+    role,
+  };
   await db.prisma.admin.upsert({ where: { username }, create: { username, ...account }, update: account });
 }
 
