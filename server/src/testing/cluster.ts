@@ -15,6 +15,17 @@ export function postgresProgram(name: string) {
   return join(process.env.POSTGRES_BIN ?? debian ?? '', name);
 }
 
+/** What a statement gives, a row to a line. */
+export const psql = (url: string, statement: string) =>
+  outputOf(postgresProgram('psql'), [
+    '--no-psqlrc',
+    '--no-align',
+    '--tuples-only',
+    '--command',
+    statement,
+    url,
+  ]);
+
 /** PostgreSQL refuses to run as root. */
 function serverAccount() {
   if (process.getuid?.() !== 0) return undefined;
@@ -61,7 +72,7 @@ export async function startCluster(settings: Record<string, string | number> = {
     url,
     port,
     async createDatabase(name: string) {
-      await outputOf(postgresProgram('createdb'), ['--maintenance-db', url, name]);
+      await psql(url, `CREATE DATABASE ${name}`);
       return urlOf(name);
     },
     /** Ends it with no checkpoint and no flush, so that the next start recovers from the log. */
