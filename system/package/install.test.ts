@@ -1,12 +1,11 @@
 import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { pathToFileURL } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { client, ok } from '../../server/src/testing/client';
 import { outputOf, scratchFolder, startProcess } from '../../server/src/testing/processes';
-import { whenServing } from '../../server/src/testing/program';
+import { CHECKOUT, whenServing } from '../../server/src/testing/program';
 
-const CHECKOUT = fileURLToPath(new URL('../..', import.meta.url));
 const SHIPPED = ['server/migrations', 'server/demo-page', 'templates', 'app/dist/assets'];
 
 // As in a user's shell, without what `npm run` and the test runner have added.

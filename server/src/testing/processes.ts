@@ -9,8 +9,20 @@ import { listen } from '../platform/http/listen';
 const PATIENCE = 180_000;
 const cleanUps: (() => void)[] = [];
 
-// Whatever a failed test leaves behind goes with its process, the latest first.
-process.on('exit', () => cleanUps.reverse().forEach((cleanUp) => cleanUp()));
+/** Whatever a failed test leaves behind goes with its process, the latest first. */
+function cleanUp() {
+  while (cleanUps.length > 0) cleanUps.pop()?.();
+}
+
+process.on('exit', cleanUp);
+// A test runner ends its workers with a signal, and then there is no exit event.
+for (const signal of ['SIGINT', 'SIGTERM'] as const) {
+  process.once(signal, () => {
+    if (process.listenerCount(signal) > 0) return;
+    cleanUp();
+    process.kill(process.pid, signal);
+  });
+}
 
 /** An empty folder that is removed when this process ends, if not before. */
 export function scratchFolder(name: string) {

@@ -1,9 +1,11 @@
 import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runProcess, startProcess } from './processes';
 
+export const CHECKOUT = fileURLToPath(new URL('../../..', import.meta.url));
 /** What `npm run build` writes. */
-export const PROGRAM = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
+export const PROGRAM = join(CHECKOUT, 'server/dist/cli.js');
 
 interface Options {
   /** The program's whole environment, apart from PATH. */
