@@ -1,3 +1,38 @@
 import { wording } from './wording';
 
-export const home = wording({}, {});
+export const home = wording(
+  {
+    greeting: 'Hello, {{name}}',
+    now: 'Now',
+    soon: 'Starting soon',
+    next: 'Next',
+    blockNo: 'Block {{number}}',
+    startCode: 'Start code',
+    manual: 'Manual',
+    codeOffline: 'Codes need a connection. Manual mode works offline.',
+    opensAt: 'Attendance opens at {{time}}',
+    today: 'Today',
+    noClasses: 'No classes today',
+    noClassesHint: 'Your week is in the Timetable tab.',
+    quickAccess: 'Quick access',
+    showId: 'Show my ID card',
+    latestNews: 'Latest news',
+  },
+  {
+    greeting: 'Hola, {{name}}',
+    now: 'Ahora',
+    soon: 'Por comenzar',
+    next: 'Próxima',
+    blockNo: 'Bloque {{number}}',
+    startCode: 'Iniciar código',
+    manual: 'Manual',
+    codeOffline: 'El código requiere conexión. El modo manual funciona sin ella.',
+    opensAt: 'La asistencia se abre a las {{time}}',
+    today: 'Hoy',
+    noClasses: 'Hoy no tienes clases',
+    noClassesHint: 'Tu semana está en la pestaña Horario.',
+    quickAccess: 'Acceso rápido',
+    showId: 'Mostrar mi credencial',
+    latestNews: 'Últimas noticias',
+  },
+);

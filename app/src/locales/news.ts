@@ -1,3 +1,42 @@
 import { wording } from './wording';
 
-export const news = wording({}, {});
+export const news = wording(
+  {
+    filters: { all: 'All', academic: 'Academic', alerts: 'Attendance alerts' },
+    unread_one: '{{count}} unread',
+    unread_other: '{{count}} unread',
+    allRead: 'You are up to date',
+    markAllRead: 'Mark all as read',
+    new: 'New',
+    alertSource: 'Attendance alert',
+    alertTitle: 'Incomplete attendance: {{course}}',
+    alertBody: '{{when}}. Mark the students and close the block to clear this alert.',
+    openBlock: 'Open the block',
+    source: 'Source: {{portal}}',
+    confirmed: 'Confirmed by its portal',
+    empty: 'No news yet',
+    emptyHint: 'News appears here once a university portal confirms it.',
+    noAlerts: 'No attendance alerts',
+    noAlertsHint: 'A block that is left unclosed will show up here.',
+    gone: 'This item is no longer available',
+  },
+  {
+    filters: { all: 'Todas', academic: 'Académicas', alerts: 'Alertas de asistencia' },
+    unread_one: '{{count}} sin leer',
+    unread_other: '{{count}} sin leer',
+    allRead: 'Estás al día',
+    markAllRead: 'Marcar todas como leídas',
+    new: 'Nueva',
+    alertSource: 'Alerta de asistencia',
+    alertTitle: 'Asistencia incompleta: {{course}}',
+    alertBody: '{{when}}. Marca a tus estudiantes y cierra el bloque para quitar esta alerta.',
+    openBlock: 'Abrir el bloque',
+    source: 'Fuente: {{portal}}',
+    confirmed: 'Confirmada por su portal',
+    empty: 'Aún no hay noticias',
+    emptyHint: 'Aparecerán aquí cuando un portal de la universidad las confirme.',
+    noAlerts: 'No hay alertas de asistencia',
+    noAlertsHint: 'Si un bloque queda sin cerrar, aparecerá aquí.',
+    gone: 'Esta noticia ya no está disponible',
+  },
+);

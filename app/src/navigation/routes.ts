@@ -1,12 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type NewsFilter = 'all' | 'academic' | 'alerts';
-
 export type TabParams = {
   Home: undefined;
   IdCard: undefined;
-  News: { filter?: NewsFilter } | undefined;
+  News: undefined;
   Courses: undefined;
   Timetable: undefined;
 };

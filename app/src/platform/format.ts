@@ -1,3 +1,4 @@
+import { wholePercent } from '@university-staff/core/courses';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
@@ -29,13 +30,6 @@ export function formatDay(day: string, style: DayStyle, language: Language) {
   return format(new Date(year, month - 1, date, 12), DAY_PATTERNS[style][language], { locale });
 }
 
-/** A rate as a whole percent that stays on its own side of the minimum, and is 100 only when perfect. */
-export function wholePercent(rate: number, minimum = 0) {
-  const ceiling = rate < minimum ? minimum : 1;
-  const rounded = Math.round(rate * 100);
-  return rate < ceiling && rounded / 100 >= ceiling ? rounded - 1 : rounded;
-}
-
 /** Days, times and figures in the reader's language and on the university's clock. */
 export function useFormat() {
   const { t } = useTranslation();
@@ -59,6 +53,6 @@ export function useFormat() {
     moment,
     cacheTime,
     lastUpdated: (dataUpdatedAt: number) => t('common.lastUpdated', { time: cacheTime(dataUpdatedAt) }),
-    percent: (rate: number, minimum?: number) => t('common.percent', { value: wholePercent(rate, minimum) }),
+    percent: (rate: number, atRisk?: boolean) => t('common.percent', { value: wholePercent(rate, atRisk) }),
   };
 }

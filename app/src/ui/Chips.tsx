@@ -1,11 +1,18 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './choice';
 import { Row } from './Stack';
 import { space } from './theme';
 
-/** One choice among chips. The row runs to the screen's edges and scrolls sideways. */
-export function Chips<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
+interface RowProps {
+  role: 'radiogroup' | 'group';
+  label: string;
+  children: ReactNode;
+}
+
+/** Runs to the screen's edges and scrolls sideways. */
+export function ChipRow({ role, label, children }: RowProps) {
   return (
     <ScrollView
       horizontal
@@ -13,18 +20,27 @@ export function Chips<Value extends string>({ label, options, value, onChange }:
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <Row role="radiogroup" aria-label={label} style={styles.row}>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            label={option.label}
-            icon={option.icon}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
+      <Row role={role} aria-label={label} style={styles.row}>
+        {children}
       </Row>
     </ScrollView>
+  );
+}
+
+/** One choice among chips. */
+export function Chips<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <ChipRow role="radiogroup" label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
   );
 }
 

@@ -6,6 +6,7 @@ export * from './Card';
 export * from './Chip';
 export * from './Chips';
 export * from './ConfirmSheet';
+export * from './DemoMark';
 export * from './Empty';
 export * from './Header';
 export * from './Icon';

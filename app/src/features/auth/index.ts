@@ -1,2 +1,1 @@
-export const SignInScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { SignInScreen } from './SignInScreen';

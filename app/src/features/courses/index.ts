@@ -1,3 +1,3 @@
-export const CoursesScreen = () => null;
-export const CourseScreen = () => null;
+export { CourseScreen } from './CourseScreen';
+export { CoursesScreen } from './CoursesScreen';
 export { prefetch } from './queries';

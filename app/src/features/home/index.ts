@@ -1,2 +1,1 @@
-export const HomeScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { HomeScreen } from './HomeScreen';

@@ -1,3 +1,5 @@
-export const NewsScreen = () => null;
-export const NewsItemScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { NewsCard } from './NewsCard';
+export { NewsItemScreen } from './NewsItemScreen';
+export { NewsScreen } from './NewsScreen';
+export { prefetch, useNews } from './queries';
+export { useUnread } from './readState';

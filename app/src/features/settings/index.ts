@@ -1,2 +1,1 @@
-export const SettingsScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { SettingsScreen } from './SettingsScreen';

@@ -1,0 +1,50 @@
+import type { Block } from '@university-staff/core/attendance';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { dotted } from '@/platform/text';
+import { BlockStateBadge, Card, colors, radius, Row, space, Stack, surface, Text } from '@/ui';
+import { type Course, sectionLabels } from './course';
+
+/** Below this width, in text of normal size, a badge beside the title would leave it a word to a line. */
+const ROOM_FOR_BADGE = 360;
+
+interface Props {
+  block: Block;
+  course: Course | undefined;
+  title: string;
+  onPress: () => void;
+}
+
+/** A class, led by its starting time. */
+export function BlockRow({ block, course, title, onPress }: Props) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < ROOM_FOR_BADGE;
+  const wasTaken = block.state === 'open' || block.state === 'closed';
+  const who = wasTaken
+    ? t('courses.presentOf', block.counts)
+    : sectionLabels(course, block.sectionIds).join(' + ');
+  const badge = <BlockStateBadge state={block.state} />;
+  return (
+    <Card onPress={onPress} style={styles.row}>
+      <View style={styles.time}>
+        <Text variant="row" maxFontSizeMultiplier={1.4} style={styles.digits}>
+          {block.start}
+        </Text>
+      </View>
+      <Stack grow>
+        <Text variant="row">{title}</Text>
+        <Text variant="meta">{dotted(block.room, who)}</Text>
+        {isNarrow && <Row style={styles.below}>{badge}</Row>}
+      </Stack>
+      {!isNarrow && badge}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.between, padding: space.md },
+  time: { ...surface, backgroundColor: colors.page, borderRadius: radius.badge, padding: space.sm },
+  digits: { fontSize: 15, fontVariant: ['tabular-nums'] },
+  below: { marginTop: space.xs },
+});
