@@ -1,13 +1,10 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
-import express, { type RequestHandler } from 'express';
+import type { RequestHandler } from 'express';
 import { features, guardsFor } from './features';
 import type { Context } from './platform/context';
-import { commonHeaders } from './platform/http/headers';
-import { mountEndpoints } from './platform/http/mount';
-import { describeApi } from './platform/http/openapi';
-import { refuseUnknownRoute, sendRefusal } from './platform/http/refusals';
+import { createApp } from './platform/http/app';
 
 const SWEEP_INTERVAL = 5000;
 const STOP_GRACE = 8000;
@@ -32,25 +29,11 @@ export function createService(parts: Omit<Context, 'stopping'>): Service {
   const runDueWork = async () => void (await Promise.all(jobs.map((job) => job.run())));
   let attached: { server: Server; sweep: NodeJS.Timeout } | undefined;
 
-  function createApp(extras: RequestHandler[]) {
-    const app = express()
-      .disable('x-powered-by')
-      .disable('etag')
-      .set('trust proxy', context.settings.trustProxy);
-    app.use(commonHeaders(context));
-    mountEndpoints(app, endpoints, guardsFor(context));
-    let description: object | undefined;
-    app.get('/openapi.json', (_request, response) => {
-      response.json((description ??= describeApi(endpoints.map(({ route }) => route))));
-    });
-    return app.use(...extras, refuseUnknownRoute, sendRefusal(context.log));
-  }
-
   return {
     context,
     runDueWork,
     attach(server, { extras = [], ready } = {}) {
-      const app = createApp(extras);
+      const app = createApp(context, { endpoints, guards: guardsFor(context), extras });
       let isReady = !ready;
       const whenReady = ready?.then(
         () => (isReady = true),

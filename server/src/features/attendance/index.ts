@@ -2,8 +2,8 @@ import { attendanceRoutes as routes, normaliseCode } from '@university-staff/cor
 import type { Feature } from '../../platform/context';
 import type { Sql } from '../../platform/database/types';
 import { Refusal } from '../../platform/errors';
-import { handle, type StaffCaller } from '../../platform/http/endpoint';
-import { findBlock, liveCodeOf, lockBlock, revisionOf, type StoredBlock } from './blocks';
+import { handle, handleBusy, type StaffCaller } from '../../platform/http/endpoint';
+import { findBlock, liveCodeOf, lockBlock, type StoredBlock } from './blocks';
 import { createCheckIn } from './checkIn';
 import { closeBlock, reopenBlock } from './closing';
 import { readRegister, toDetail } from './detail';
@@ -37,15 +37,14 @@ export const attendance: Feature = (context) => {
 
   return {
     endpoints: [
-      handle(routes.checkIn, ({ studentId, body }) =>
+      handleBusy(routes.checkIn, ({ studentId, body }) =>
         checkIn({ studentId, code: normaliseCode(body.code), deviceId: body.deviceId || null }),
       ),
-      handle(routes.live, async (call) => {
-        const block = await find(call);
-        const revision = revisionOf(block, clock.now());
-        const changed =
-          revision === call.query.revision ? await untilChanged(block, revision, call.response) : block;
-        return changed && readLive(db.sql, changed, clock.now());
+      handleBusy(routes.live, async (call) => {
+        const { revision } = call.query;
+        const found = await find(call);
+        const block = revision ? await untilChanged(found, revision, call.response) : found;
+        return block && readLive(db.sql, block, clock.now());
       }),
       handle(routes.myBlocks, async ({ staff, query }) => {
         const stored = await blocksOfTeacher(db.sql, staff.id, query.from, query.to);

@@ -4,7 +4,9 @@ import type { Context } from '../../platform/context';
 import { columnsOf } from '../../platform/database/columns';
 import { BLOCK_COLUMNS, revisionOf, type StoredBlock } from './blocks';
 
-const LOOK_INTERVAL = 100;
+const PAUSE = { shortest: 50, longest: SECOND };
+/** The share of time that the process is busy, between which the pause grows from shortest to longest. */
+const LOAD = { calm: 0.7, full: 0.95 };
 const LONGEST_WAIT = 10 * SECOND;
 
 const CHANGED_BLOCKS = {
@@ -20,12 +22,25 @@ interface Wait {
   end(block?: StoredBlock): void;
 }
 
+/** While a campus checks in, rosters move in larger steps, and leave the process to the check-ins. */
+function createPace() {
+  let measured = performance.eventLoopUtilization();
+  let load = 0;
+  return () => {
+    const { idle, active, utilization } = performance.eventLoopUtilization(measured);
+    if (idle + active >= SECOND / 2) [measured, load] = [performance.eventLoopUtilization(), utilization];
+    const strain = Math.min(1, Math.max(0, (load - LOAD.calm) / (LOAD.full - LOAD.calm)));
+    return PAUSE.shortest + strain * (PAUSE.longest - PAUSE.shortest);
+  };
+}
+
 /**
- * Wakes waiting rosters. One statement looks at all watched blocks ten times a second, so a wait holds no
+ * Wakes waiting rosters. One statement looks at all watched blocks many times a second, so a wait holds no
  * connection. Unlike a notification, a look cannot be lost to a crash after a commit or a database restart.
  */
 export function createWatcher({ db, clock, stopping }: Context) {
   const waits = new Set<Wait>();
+  const nextPause = createPace();
   let isLooking = false;
 
   async function look() {
@@ -47,7 +62,7 @@ export function createWatcher({ db, clock, stopping }: Context) {
   async function lookWhileWatched() {
     isLooking = true;
     while (waits.size > 0) {
-      await sleep(LOOK_INTERVAL);
+      await sleep(nextPause());
       if (waits.size > 0) await look();
     }
     isLooking = false;

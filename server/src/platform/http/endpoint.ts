@@ -1,6 +1,8 @@
+import type { ServerResponse } from 'node:http';
 import type { Staff } from '@university-staff/core/auth';
 import type { Access, ParsedInput, Route, RouteReply } from '@university-staff/core/contract';
 import type { Request, Response } from 'express';
+import type { JsonText } from './send';
 
 export interface StaffCaller {
   staff: Staff;
@@ -37,6 +39,7 @@ type Reply<R extends Route> = R extends { media: string } ? Content : RouteReply
 export interface Endpoint {
   route: Route;
   handler: (call: never) => unknown;
+  isBusy?: boolean;
 }
 
 /** Pairs a route of the contract with the code that answers it. */
@@ -44,3 +47,14 @@ export const handle = <R extends Route>(
   route: R,
   handler: (call: Call<R>) => Reply<R> | Promise<Reply<R>>,
 ): Endpoint => ({ route, handler });
+
+type BusyCall<R extends Route> = Omit<Call<R>, 'request' | 'response'> & { response: ServerResponse };
+
+/**
+ * As `handle`, for a JSON route that a whole campus calls at once. It is answered by Express's router
+ * before its application, which halves a request's speed by swapping the prototypes of Node's objects.
+ */
+export const handleBusy = <R extends Route>(
+  route: R,
+  handler: (call: BusyCall<R>) => Promise<RouteReply<R> | JsonText>,
+): Endpoint => ({ route, handler, isBusy: true });

@@ -1,8 +1,10 @@
+import { parse as parseQuery } from 'node:querystring';
 import compression from 'compression';
-import express, { type Express, type RequestHandler } from 'express';
+import express, { type IRouter, type RequestHandler } from 'express';
 import type { z } from 'zod';
 import { Refusal } from '../errors';
 import type { Content, Endpoint, Guards } from './endpoint';
+import { sendJson } from './send';
 
 const readJson = express.json({ limit: '1mb' });
 // A roster shrinks to a tenth, which matters on a hall's Wi-Fi.
@@ -21,28 +23,28 @@ function answer({ route, handler }: Endpoint, guards: Guards): RequestHandler {
   const guard = guards[route.access];
   return async (request, response) => {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-    const call = {
-      ...(await guard(token)),
+    const caller = await guard(token);
+    const input = {
       params: parse(route.params, request.params),
-      query: route.query && parse(route.query, request.query),
+      query: route.query && parse(route.query, parseQuery(request.url.replace(/^[^?]*\??/, ''))),
       body: parse(route.body, request.body),
       request,
       response,
     };
-    const reply = await handler(call as never);
+    const reply = await handler(Object.assign(input, caller) as never);
     response.setHeader('Cache-Control', 'no-store');
-    if (reply === undefined) return void response.status(204).end();
-    if (!route.media) return void response.json(reply);
+    if (reply === undefined) return void response.writeHead(204).end();
+    if (!route.media) return sendJson(response, 200, reply);
     const { content, fileName } = reply as Content;
     if (fileName) response.attachment(fileName);
     response.setHeader('Content-Type', route.media).send(content);
   };
 }
 
-export function mountEndpoints(app: Express, endpoints: readonly Endpoint[], guards: Guards) {
+export function mountEndpoints(router: IRouter, endpoints: readonly Endpoint[], guards: Guards) {
   for (const endpoint of endpoints) {
     const { method, path, access, body } = endpoint.route;
     const before = [...(access === 'student' ? [] : [compress]), ...(body ? [readJson] : [])];
-    app[method](path, ...before, answer(endpoint, guards));
+    router[method](path, ...before, answer(endpoint, guards));
   }
 }

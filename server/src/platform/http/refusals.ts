@@ -3,6 +3,7 @@ import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { isOutage } from '../database/outages';
 import { Refusal } from '../errors';
+import { sendJson } from './send';
 
 function asRefusal(error: unknown) {
   if (error instanceof Refusal) return error;
@@ -29,5 +30,5 @@ export const sendRefusal =
       log.error({ err: error, method: request.method, route: request.route?.path }, 'A request failed');
     }
     if (status === 503) response.setHeader('Retry-After', '1');
-    response.status(status).json({ reason: refusal.reason, message: refusal.message, ...refusal.details });
+    sendJson(response, status, { reason: refusal.reason, message: refusal.message, ...refusal.details });
   };
