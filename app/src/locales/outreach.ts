@@ -1,3 +1,58 @@
 import { wording } from './wording';
 
-export const outreach = wording({}, {});
+export const outreach = wording(
+  {
+    subtitle: 'Activities with the community',
+    mine: {
+      label: 'Mine',
+      empty: 'You have not joined an activity',
+      emptyHint: 'Those that you join appear here.',
+    },
+    available: {
+      label: 'Available',
+      empty: 'No activities to join',
+      emptyHint: 'New activities appear here as they are announced.',
+    },
+    browse: 'See available',
+    activity: 'Activity',
+    gone: 'This activity is no longer listed',
+    from: 'From {{day}}, {{time}}',
+    until: 'Until {{day}}, {{time}}',
+    taken_one: '{{taken}} of {{count}} place taken',
+    taken_other: '{{taken}} of {{count}} places taken',
+    placesLeft_one: '{{count}} place left',
+    placesLeft_other: '{{count}} places left',
+    full: 'Full',
+    joined: 'Taking part',
+    ended: 'Ended',
+    join: 'Join',
+    leave: 'Leave',
+  },
+  {
+    subtitle: 'Actividades con la comunidad',
+    mine: {
+      label: 'Mías',
+      empty: 'Aún no participas en actividades',
+      emptyHint: 'Aquí aparecerán aquellas en que te inscribas.',
+    },
+    available: {
+      label: 'Disponibles',
+      empty: 'No hay actividades disponibles',
+      emptyHint: 'Las nuevas actividades aparecerán aquí cuando se anuncien.',
+    },
+    browse: 'Ver disponibles',
+    activity: 'Actividad',
+    gone: 'Esta actividad ya no está publicada',
+    from: 'Desde el {{day}}, {{time}}',
+    until: 'Hasta el {{day}}, {{time}}',
+    taken_one: '{{taken}} de {{count}} cupo ocupado',
+    taken_other: '{{taken}} de {{count}} cupos ocupados',
+    placesLeft_one: '{{count}} cupo',
+    placesLeft_other: '{{count}} cupos',
+    full: 'Completa',
+    joined: 'Participas',
+    ended: 'Finalizada',
+    join: 'Inscribirme',
+    leave: 'Retirarme',
+  },
+);

@@ -16,6 +16,8 @@ const DAY_PATTERNS = {
   dayMonth: { en: 'd MMM', es: 'd MMM' },
   /** 14 Apr 2027 */
   full: { en: 'd MMM yyyy', es: 'd MMM yyyy' },
+  /** Apr */
+  month: { en: 'MMM', es: 'MMM' },
   /** Wed */
   weekday: { en: 'EEE', es: 'EEE' },
   /** 14 */

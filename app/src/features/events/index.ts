@@ -1,3 +1,3 @@
-export const EventsScreen = () => null;
-export const EventScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { EventScreen } from './EventScreen';
+export { EventsScreen } from './EventsScreen';
+export { prefetch } from './queries';

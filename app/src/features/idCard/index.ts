@@ -1,2 +1,2 @@
-export const IdCardScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { IdCardScreen } from './IdCardScreen';
+export { prefetch } from './queries';

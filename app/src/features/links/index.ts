@@ -1,2 +1,2 @@
-export const LinksScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { LinksScreen } from './LinksScreen';
+export { prefetch } from './queries';

@@ -1,2 +1,2 @@
-export const MapScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { MapScreen } from './MapScreen';
+export { prefetch } from './queries';

@@ -1,2 +1,2 @@
-export const MenuScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { MenuScreen } from './MenuScreen';
+export { prefetch } from './queries';

@@ -1,3 +1,3 @@
-export const OutreachScreen = () => null;
-export const ActivityScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { ActivityScreen } from './ActivityScreen';
+export { OutreachScreen } from './OutreachScreen';
+export { prefetch } from './queries';

@@ -1,0 +1,52 @@
+import type { IdKey } from '@university-staff/core/auth';
+import { SECOND } from '@university-staff/core/calendar';
+import { QR_PERIOD, qrPayload } from '@university-staff/core/idCard';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { useNow } from '@/platform/clock';
+import { colors, ProgressBar, radius, space, Stack, Text } from '@/ui';
+
+const SHORT_SCREEN = 700;
+
+export function RotatingCode({ idKey }: { idKey: IdKey }) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const payload = qrPayload(idKey, useNow(QR_PERIOD));
+  return (
+    <>
+      <View accessible role="img" aria-label={t('idCard.code')} style={styles.code}>
+        <QRCode
+          value={payload}
+          size={height < SHORT_SCREEN ? 148 : 200}
+          color={colors.ink}
+          backgroundColor={colors.page}
+        />
+      </View>
+      <Countdown />
+    </>
+  );
+}
+
+function Countdown() {
+  const { t } = useTranslation();
+  const left = QR_PERIOD - (useNow(SECOND) % QR_PERIOD);
+  return (
+    <Stack gap="sm">
+      <ProgressBar value={left / QR_PERIOD} onHero />
+      <Text variant="meta" color="heroMuted" centered>
+        {t('idCard.newCodeIn', { seconds: left / SECOND })}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding is the quiet zone that scanners need.
+  code: {
+    alignSelf: 'center',
+    padding: space.gutter,
+    borderRadius: radius.card,
+    backgroundColor: colors.page,
+  },
+});

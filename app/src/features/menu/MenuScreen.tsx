@@ -1,0 +1,45 @@
+import { mondayOf } from '@university-staff/core/calendar';
+import { menuRoutes } from '@university-staff/core/menu';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '@/platform/clock';
+import { invalidateRoutes } from '@/platform/queries';
+import { useRefreshOnReturn } from '@/platform/useRefreshOnReturn';
+import { Chips, QueryView, Screen, TabHeader } from '@/ui';
+import { useSites } from './queries';
+import { NotPublished, SiteMenu } from './SiteMenu';
+
+export function MenuScreen() {
+  const { t } = useTranslation();
+  const monday = mondayOf(useToday());
+  const sites = useSites();
+  const [chosen, setChosen] = useState<string>();
+  useRefreshOnReturn(sites);
+  const site = sites.data?.find((name) => name === chosen) ?? sites.data?.[0];
+
+  return (
+    <Screen
+      header={<TabHeader title={t('common.screens.Menu')} subtitle={t('menu.subtitle')} />}
+      onRefresh={() => invalidateRoutes(menuRoutes.sites, menuRoutes.week)}
+    >
+      {/* With a site, the age that matters is its menu's. */}
+      <QueryView query={sites} quiet={site !== undefined}>
+        {(names) =>
+          site === undefined ? (
+            <NotPublished />
+          ) : (
+            <>
+              <Chips
+                label={t('menu.site')}
+                options={names.map((name) => ({ value: name, label: name }))}
+                value={site}
+                onChange={setChosen}
+              />
+              <SiteMenu key={monday} site={site} monday={monday} />
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
