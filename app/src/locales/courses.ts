@@ -62,6 +62,7 @@ export const courses = wording(
       emptyHint: 'Blocks are generated from the timetable that the registrar loads.',
     },
     notify: 'Notify students',
+    notifyBriefly: 'Notify',
     export: {
       title: 'Export the register',
       hint: 'A row for each student and a column for each block.',
@@ -131,6 +132,7 @@ export const courses = wording(
       emptyHint: 'Los bloques se generan con el horario que carga Registro Curricular.',
     },
     notify: 'Avisar a estudiantes',
+    notifyBriefly: 'Avisar',
     export: {
       title: 'Exportar el registro',
       hint: 'Una fila por estudiante y una columna por bloque.',

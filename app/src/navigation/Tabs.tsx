@@ -1,6 +1,6 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CoursesScreen } from '@/features/courses';
 import { HomeScreen } from '@/features/home';
@@ -28,6 +28,11 @@ export function Tabs() {
   const teaches = useSession(({ staff }) => staff?.role === 'academic');
   return (
     <Tab.Navigator
+      tabBar={(props) => (
+        <View role="navigation" aria-label={t('common.tabs')}>
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`common.screens.${name}`),

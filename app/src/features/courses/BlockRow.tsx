@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { dotted } from '@/platform/text';
 import { BlockStateBadge, Card, colors, radius, Row, space, Stack, surface, Text } from '@/ui';
 import { type Course, sectionLabels } from './course';
+import { turnoutOf } from './turnout';
 
 /** Below this width, in text of normal size, a badge beside the title would leave it a word to a line. */
 const ROOM_FOR_BADGE = 360;
@@ -20,10 +21,9 @@ export function BlockRow({ block, course, title, onPress }: Props) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < ROOM_FOR_BADGE;
-  const wasTaken = block.state === 'open' || block.state === 'closed';
-  const who = wasTaken
-    ? t('courses.presentOf', block.counts)
-    : sectionLabels(course, block.sectionIds).join(' + ');
+  // Sections are named only for a block, such as a lab, that is not the whole course's.
+  const isPartial = course !== undefined && block.sectionIds.length < course.sections.length;
+  const sections = isPartial && sectionLabels(course, block.sectionIds).join(' + ');
   const badge = <BlockStateBadge state={block.state} />;
   return (
     <Card onPress={onPress} style={styles.row}>
@@ -34,7 +34,7 @@ export function BlockRow({ block, course, title, onPress }: Props) {
       </View>
       <Stack grow>
         <Text variant="row">{title}</Text>
-        <Text variant="meta">{dotted(block.room, who)}</Text>
+        <Text variant="meta">{dotted(block.room, sections, turnoutOf(block, t))}</Text>
         {isNarrow && <Row style={styles.below}>{badge}</Row>}
       </Stack>
       {!isNarrow && badge}

@@ -45,7 +45,7 @@ function CourseDetail({ course, navigation }: { course: Course } & Pick<Props, '
       <Button
         grow
         icon={online ? 'megaphone-outline' : undefined}
-        label={dotted(t('courses.notify'), !online && t('common.needsConnection'))}
+        label={online ? t('courses.notify') : dotted(t('courses.notifyBriefly'), t('common.needsConnection'))}
         disabled={!online}
         onPress={() => navigation.navigate('Notify', { sectionId: course.id })}
       />

@@ -3,6 +3,7 @@ import { type Block, isInWindow, opensAt } from '@university-staff/core/attendan
 import { useTranslation } from 'react-i18next';
 import { type Course, sectionLabels } from '@/features/courses/course';
 import { hasStarted } from '@/features/courses/schedule';
+import { turnoutOf } from '@/features/courses/turnout';
 import { useRelativeDay } from '@/features/courses/useRelativeDay';
 import { useNow, wallClock } from '@/platform/clock';
 import { useOnline } from '@/platform/connection';
@@ -32,10 +33,6 @@ export function ClassCard({ block, course, title }: Props) {
         t('home.blockNo', { number: block.blockNo }),
       )
     : dotted(t('home.next'), relativeDay(block.date));
-  const attendees =
-    block.state === 'open'
-      ? t('courses.presentOf', block.counts)
-      : t('common.students', { count: block.counts.roster });
 
   return (
     <HeroCard>
@@ -48,7 +45,7 @@ export function ClassCard({ block, course, title }: Props) {
             {title}
           </Text>
           <Text variant="meta" color="heroMuted">
-            {dotted(sectionLabels(course, block.sectionIds).join(' + '), block.room, attendees)}
+            {dotted(sectionLabels(course, block.sectionIds).join(' + '), block.room, turnoutOf(block, t))}
           </Text>
         </Stack>
       </Touchable>
