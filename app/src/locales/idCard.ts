@@ -11,7 +11,7 @@ export const idCard = wording(
   {
     staffNumber: 'N.º de ficha',
     validUntil: 'Válida hasta',
-    expired: 'Vencida – renuévala en RR. HH.',
+    expired: 'Vencida – renuévala en RR.\u00a0HH.',
     code: 'Código QR de esta credencial',
     newCodeIn: 'Nuevo código en {{seconds}} s',
   },

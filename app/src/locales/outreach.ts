@@ -49,7 +49,7 @@ export const outreach = wording(
     taken_other: '{{taken}} de {{count}} cupos ocupados',
     placesLeft_one: '{{count}} cupo',
     placesLeft_other: '{{count}} cupos',
-    full: 'Completa',
+    full: 'Sin cupos',
     joined: 'Participas',
     ended: 'Finalizada',
     join: 'Inscribirme',

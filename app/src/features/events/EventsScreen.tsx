@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { CampusEvent } from '@university-staff/core/events';
 import { useTranslation } from 'react-i18next';
 import { useToday, wallClock } from '@/platform/clock';
-import { useFormat } from '@/platform/format';
-import { capitalize, dotted } from '@/platform/text';
+import { dotted } from '@/platform/text';
 import { useRefreshOnReturn } from '@/platform/useRefreshOnReturn';
 import { DateBox, Empty, Icon, List, ListRow, QueryView, Screen, TabHeader } from '@/ui';
 import { useEvents } from './queries';
@@ -35,14 +34,13 @@ export function EventsScreen() {
 }
 
 function EventRow({ event: { id, title, start, place } }: { event: CampusEvent }) {
-  const format = useFormat();
   const navigation = useNavigation();
   const { date, time } = wallClock(start);
   return (
     <ListRow
       leading={<DateBox date={date} />}
       title={title}
-      detail={dotted(`${capitalize(format.day(date, 'weekday'))} ${time}`, place)}
+      detail={dotted(time, place)}
       trailing={<Icon name="chevron-forward" size={18} color="muted" />}
       onPress={() => navigation.navigate('Event', { id })}
     />

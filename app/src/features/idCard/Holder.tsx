@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/platform/connection';
 import { useFormat } from '@/platform/format';
 import { Avatar, type ColorName, Row, Stack, Text } from '@/ui';
-
-const PHOTO_SIZE = 80;
+import { useCardSizes } from './useCardSizes';
 
 export function Holder({ staff, isValid }: { staff: Staff; isValid: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
+  const sizes = useCardSizes();
   return (
     <>
       <Text variant="label" color="accent">
@@ -20,9 +20,9 @@ export function Holder({ staff, isValid }: { staff: Staff; isValid: boolean }) {
       </Text>
       <Row gap="card">
         {/* The key gives a photo that failed another try when the connection returns. */}
-        <Photo key={`${staff.photoUrl} ${online}`} staff={staff} />
+        <Photo key={`${staff.photoUrl} ${online}`} staff={staff} size={sizes.photo} />
         <Stack grow gap="xs">
-          <Text variant="heading" color="onHero" role="heading" aria-level={2}>
+          <Text variant={sizes.largeText} color="onHero" role="heading" aria-level={2}>
             {staff.name}
           </Text>
           <Text variant="meta" color="heroMuted">
@@ -43,18 +43,18 @@ export function Holder({ staff, isValid }: { staff: Staff; isValid: boolean }) {
 }
 
 /** The initials lie under the photo, so they show while it loads and if it never does. */
-function Photo({ staff: { name, photoUrl } }: { staff: Staff }) {
+function Photo({ staff: { name, photoUrl }, size }: { staff: Staff; size: number }) {
   const [failed, setFailed] = useState(false);
   return (
     <View aria-hidden>
-      <Avatar name={name} size={PHOTO_SIZE} onHero />
+      <Avatar name={name} size={size} onHero />
       {photoUrl && !failed ? (
         <Image
           source={photoUrl}
           accessibilityLabel=""
           cachePolicy="disk"
           onError={() => setFailed(true)}
-          style={styles.photo}
+          style={[StyleSheet.absoluteFill, { borderRadius: size / 2 }]}
         />
       ) : null}
     </View>
@@ -73,7 +73,3 @@ function Field({ label, value, color }: { label: string; value: string; color: C
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { position: 'absolute', width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: PHOTO_SIZE / 2 },
-});

@@ -13,12 +13,14 @@ import { HeroCard, Notice, Screen, space, TabHeader, Text } from '@/ui';
 import { Holder } from './Holder';
 import { useProfile } from './queries';
 import { RotatingCode } from './RotatingCode';
+import { useCardSizes } from './useCardSizes';
 
 /** Drawn from what the device holds, so it never waits for a request. */
 export function IdCardScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
+  const sizes = useCardSizes();
   const isShown = useIsFocused();
   const university = useUniversity();
   const idKey = useSession((session) => session.idKey);
@@ -39,7 +41,7 @@ export function IdCardScreen() {
       <HeroCard>
         <Holder staff={staff} isValid={isValid} />
         {!online && (
-          <Text variant="heading" color="heroMuted" centered style={styles.watermark}>
+          <Text variant={sizes.largeText} color="heroMuted" centered style={styles.watermark}>
             {dotted(t('common.offline'), cacheTime)}
           </Text>
         )}
@@ -53,5 +55,5 @@ export function IdCardScreen() {
 
 const styles = StyleSheet.create({
   // It takes a line of its own, since a scanner could not read a code under it.
-  watermark: { letterSpacing: 2.5, opacity: 0.8, marginVertical: space.xs, transform: [{ rotate: '-4deg' }] },
+  watermark: { letterSpacing: 2, opacity: 0.8, marginVertical: space.xs, transform: [{ rotate: '-4deg' }] },
 });

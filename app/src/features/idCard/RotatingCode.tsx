@@ -2,26 +2,20 @@ import type { IdKey } from '@university-staff/core/auth';
 import { SECOND } from '@university-staff/core/calendar';
 import { QR_PERIOD, qrPayload } from '@university-staff/core/idCard';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useNow } from '@/platform/clock';
 import { colors, ProgressBar, radius, space, Stack, Text } from '@/ui';
-
-const SHORT_SCREEN = 700;
+import { useCardSizes } from './useCardSizes';
 
 export function RotatingCode({ idKey }: { idKey: IdKey }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const sizes = useCardSizes();
   const payload = qrPayload(idKey, useNow(QR_PERIOD));
   return (
     <>
       <View accessible role="img" aria-label={t('idCard.code')} style={styles.code}>
-        <QRCode
-          value={payload}
-          size={height < SHORT_SCREEN ? 148 : 200}
-          color={colors.ink}
-          backgroundColor={colors.page}
-        />
+        <QRCode value={payload} size={sizes.code} color={colors.ink} backgroundColor={colors.page} />
       </View>
       <Countdown />
     </>

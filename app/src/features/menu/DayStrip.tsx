@@ -21,7 +21,6 @@ export function DayStrip({ dates, value, onChange }: Props) {
           <Touchable
             key={date}
             role="tab"
-            aria-label={format.day(date, 'long')}
             aria-selected={selected}
             onPress={() => onChange(date)}
             style={[styles.day, selected && styles.selected]}
