@@ -4,11 +4,15 @@ import { createBatcher } from '../../platform/batcher';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { recordCheckIns, type CheckIn, type Verdict } from './checkInStatement';
+import type { Pace } from './pace';
 
 /** Check-ins that arrive together share a statement and a commit, and none is answered before it. */
-export function createCheckIn({ db, clock }: Context) {
+export function createCheckIn({ db, clock }: Context, pace: Pace) {
   const judge = createBatcher<CheckIn, Verdict>({
-    run: (checkIns) => recordCheckIns(db.sql, checkIns, clock.now()),
+    run(checkIns) {
+      pace.noteBatch(checkIns.length);
+      return recordCheckIns(db.sql, checkIns, clock.now());
+    },
     // One student's guesses go in turn, so that each is counted before the next is judged.
     keyOf: ({ studentId }) => studentId,
     maxRunning: 2,

@@ -12,6 +12,7 @@ import { blocksOfTeacher, tallyBlocks } from './listing';
 import { readLive } from './live';
 import { saveMarks } from './manualMarks';
 import { issueCode, openBlock } from './opening';
+import { createPace } from './pace';
 import { createWatcher } from './watcher';
 
 export { findBlock, lockBlock, sectionsOfTeacher, type StoredBlock } from './blocks';
@@ -23,8 +24,9 @@ type BlockCall = StaffCaller & { params: { id: string } };
 
 export const attendance: Feature = (context) => {
   const { db, clock } = context;
-  const checkIn = createCheckIn(context);
-  const untilChanged = createWatcher(context);
+  const pace = createPace();
+  const checkIn = createCheckIn(context, pace);
+  const untilChanged = createWatcher(context, pace);
 
   const find = ({ params, staff }: BlockCall) => findBlock(db.sql, params.id, staff.id);
   const detail = async (block: StoredBlock) =>

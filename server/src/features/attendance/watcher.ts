@@ -3,10 +3,8 @@ import { SECOND } from '@university-staff/core/calendar';
 import type { Context } from '../../platform/context';
 import { columnsOf } from '../../platform/database/columns';
 import { BLOCK_COLUMNS, revisionOf, type StoredBlock } from './blocks';
+import type { Pace } from './pace';
 
-const PAUSE = { shortest: 50, longest: SECOND };
-/** The share of time that the process is busy, between which the pause grows from shortest to longest. */
-const LOAD = { calm: 0.7, full: 0.95 };
 const LONGEST_WAIT = 10 * SECOND;
 
 const CHANGED_BLOCKS = {
@@ -22,25 +20,12 @@ interface Wait {
   end(block?: StoredBlock): void;
 }
 
-/** While a campus checks in, rosters move in larger steps, and leave the process to the check-ins. */
-function createPace() {
-  let measured = performance.eventLoopUtilization();
-  let load = 0;
-  return () => {
-    const { idle, active, utilization } = performance.eventLoopUtilization(measured);
-    if (idle + active >= SECOND / 2) [measured, load] = [performance.eventLoopUtilization(), utilization];
-    const strain = Math.min(1, Math.max(0, (load - LOAD.calm) / (LOAD.full - LOAD.calm)));
-    return PAUSE.shortest + strain * (PAUSE.longest - PAUSE.shortest);
-  };
-}
-
 /**
  * Wakes waiting rosters. One statement looks at all watched blocks many times a second, so a wait holds no
  * connection. Unlike a notification, a look cannot be lost to a crash after a commit or a database restart.
  */
-export function createWatcher({ db, clock, stopping }: Context) {
+export function createWatcher({ db, clock, stopping }: Context, pace: Pace) {
   const waits = new Set<Wait>();
-  const nextPause = createPace();
   let isLooking = false;
 
   async function look() {
@@ -61,8 +46,10 @@ export function createWatcher({ db, clock, stopping }: Context) {
 
   async function lookWhileWatched() {
     isLooking = true;
+    // Check-ins from before anyone watched say nothing of the present load.
+    pace.nextPause();
     while (waits.size > 0) {
-      await sleep(nextPause());
+      await sleep(pace.nextPause());
       if (waits.size > 0) await look();
     }
     isLooking = false;
