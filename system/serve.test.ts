@@ -42,7 +42,7 @@ test('a teacher takes and closes a block across two processes, and the logs hold
   });
 
   await second.anonymous.get('/cas/serviceValidate?service=x&ticket=ST-private');
-  await second.until(() => second.output().includes('/cas/serviceValidate'));
+  await expect.poll(second.output, { timeout: 30_000 }).toContain('/cas/serviceValidate');
   const lines = (first.output() + second.output())
     .trim()
     .split('\n')

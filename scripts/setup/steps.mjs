@@ -44,7 +44,9 @@ export const webApp = {
   name: 'app',
   title: 'Building the web app',
   inputs: ['core', 'app'],
-  settings: Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+  settings: Object.entries(process.env)
+    .filter(([name]) => /^(APP|EXPO_PUBLIC)_/.test(name))
+    .sort(),
   output: 'app/dist/index.html',
   build: () =>
     run([...tool('expo', { folder: 'app' }), 'export', '--platform', 'web', '--max-workers', '2'], {
