@@ -67,8 +67,10 @@ export function createBatcher<Item, Result>(batching: Batching<Item, Result>) {
 
   return (item: Item) =>
     new Promise<Result>((resolve, reject) => {
-      if (waiting.length >= batching.maxWaiting) return reject(new Refusal('unavailable'));
-      waiting.push({ item, key: batching.keyOf(item), since: performance.now(), resolve, reject });
+      const since = performance.now();
+      const isStalled = since - (waiting[0]?.since ?? since) > batching.maxWait;
+      if (isStalled || waiting.length >= batching.maxWaiting) return reject(new Refusal('unavailable'));
+      waiting.push({ item, key: batching.keyOf(item), since, resolve, reject });
       schedule();
     });
 }

@@ -2,10 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@university-staff/core/calendar';
 import type { Context } from '../../platform/context';
 import { columnsOf } from '../../platform/database/columns';
+import { Refusal } from '../../platform/errors';
 import { BLOCK_COLUMNS, revisionOf, type StoredBlock } from './blocks';
 import type { Pace } from './pace';
 
 const LONGEST_WAIT = 10 * SECOND;
+const MAX_WAITS = 10_000;
 
 const CHANGED_BLOCKS = {
   name: 'changed_blocks',
@@ -61,6 +63,7 @@ export function createWatcher({ db, clock, stopping }: Context, pace: Pace) {
   return (block: StoredBlock, revision: string, caller: NodeJS.EventEmitter) =>
     new Promise<StoredBlock | undefined>((resolve) => {
       if (stopping.aborted) return resolve(undefined);
+      if (waits.size >= MAX_WAITS) throw new Refusal('unavailable');
       const wait: Wait = {
         block,
         revision,

@@ -2,6 +2,7 @@ import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { PrismaClient } from '../../generated/prisma/client';
+import { Refusal } from '../errors';
 import { migrate, requireMode } from './migrate';
 import { parsers } from './parsers';
 import type { Database, DatabaseMode, Prepared, Sql } from './types';
@@ -19,8 +20,16 @@ const sqlOn =
     return (await client.query(query)).rows;
   };
 
+const MAX_WAITING = 2000;
+
+/** Past this many calls waiting for a connection, a quick refusal serves callers better than a place in line. */
+function unlessOverloaded(pool: pg.Pool) {
+  if (pool.waitingCount >= MAX_WAITING) throw new Refusal('unavailable');
+  return pool;
+}
+
 async function withClient<Result>(pool: pg.Pool, work: (client: pg.PoolClient) => Promise<Result>) {
-  const client = await pool.connect();
+  const client = await unlessOverloaded(pool).connect();
   try {
     return await work(client);
   } finally {
@@ -43,7 +52,7 @@ export async function openPostgres(url: string, mode: DatabaseMode, log: Logger)
   const prisma = new PrismaClient({ adapter: new PrismaPg(pool) });
   const db: Database = {
     prisma,
-    sql: sqlOn(pool),
+    sql: async (...call) => sqlOn(unlessOverloaded(pool))(...call),
     transaction: (work) =>
       withClient(pool, async (client) => {
         await client.query('BEGIN');
