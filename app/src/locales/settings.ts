@@ -22,7 +22,7 @@ export const settings = wording(
     staffNumber: 'N.º de funcionario',
     unit: 'Unidad',
     language: 'Idioma',
-    deviceLanguage: 'Del dispositivo',
+    deviceLanguage: 'Automático',
     version: 'Versión {{version}}',
     signOut: 'Cerrar sesión',
     confirmTitle: '¿Cerrar sesión?',

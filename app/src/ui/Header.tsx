@@ -1,5 +1,5 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
@@ -35,21 +35,26 @@ export function TabHeader({ title, subtitle, trailing }: Props) {
 export function DetailHeader({ title, subtitle, trailing }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Names the browser's tab and its history entry.
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
     <Row gap="md" style={styles.header}>
       <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
-      <Titles variant="heading" title={title} subtitle={subtitle} />
-      {trailing}
+      <Titles variant="heading" title={title} subtitle={subtitle} trailing={trailing} />
     </Row>
   );
 }
 
-function Titles({ variant, title, subtitle }: Props & { variant: 'title' | 'heading' }) {
+/** The subtitle runs on under `trailing`, which leaves it room on a small phone. */
+function Titles({ variant, title, subtitle, trailing }: Props & { variant: 'title' | 'heading' }) {
   return (
     <Stack grow>
-      <Text variant={variant} role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-        {title}
-      </Text>
+      <Row spread>
+        <Text variant={variant} role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {trailing}
+      </Row>
       {subtitle ? (
         <Text variant="meta" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {subtitle}

@@ -22,12 +22,13 @@ export function CourseCard({ course, blocks }: { course: Course; blocks: Block[]
       <Touchable onPress={() => navigation.navigate('Course', { sectionId: course.id })} style={styles.body}>
         <Stack gap="xs">
           <Row spread>
-            <Text variant="label">
-              {dotted(...codes, course.isMerged && t('common.students', { count: course.studentCount }))}
-            </Text>
+            <Text variant="label">{dotted(...codes)}</Text>
             {course.isMerged && <Badge tone="accent" icon="git-merge-outline" label={t('courses.merged')} />}
           </Row>
           <Text variant="section">{course.name}</Text>
+          {course.isMerged && (
+            <Text variant="meta">{t('courses.inAll', { count: course.studentCount })}</Text>
+          )}
         </Stack>
         {course.sections.map(({ id, code, section, studentIds }) => (
           <Row key={id} spread wrap gap="xs" style={styles.section}>
