@@ -11,7 +11,7 @@ const STILL_WORKING = 20_000;
 export const SERVER = [server];
 export const EVERYTHING = [
   server,
-  ...(existsSync(fromRoot('app/index.ts')) ? [webApp] : []),
+  webApp,
   ...(existsSync(fromRoot('console/index.html')) ? [backOffice] : []),
 ];
 

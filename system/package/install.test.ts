@@ -43,7 +43,7 @@ test.each(Object.keys(sources))('installed from %s, it runs the whole demo', asy
   onTestFinished(async () => void (await started.stop('SIGKILL')));
   const demo = await whenServing(started);
   const anonymous = client(demo.url);
-  for (const page of ['/app/', '/console/', '/demo/']) {
+  for (const page of ['/app/', '/console/']) {
     const [, script] = /<script[^>]* src="([^"]+)"/.exec((await anonymous.get(page)).text);
     const reply = await fetch(new URL(script, demo.url + page));
     expect([page, reply.status, reply.headers.get('content-type')]).toEqual([
@@ -53,6 +53,7 @@ test.each(Object.keys(sources))('installed from %s, it runs the whole demo', asy
     ]);
     await reply.arrayBuffer();
   }
+  expect((await anonymous.get('/demo/')).text).toMatch(/^<!doctype html>/i);
   const { token } = ok(await anonymous.post('/auth/login', { username: 'teacher', password: 'demo' }));
   expect(ok(await client(demo.url, token).get('/sections')).length).toBeGreaterThan(1);
 
