@@ -1,0 +1,40 @@
+import { set, type FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { fromWallClock } from './clock';
+
+const INSTANT_FIELDS = ['start', 'end', 'publishedAt'];
+const RULES: Record<string, string> = {
+  'Must be a Monday': 'monday',
+  'Must be Monday to Friday of that week, once': 'weekday',
+  'Must not be before the start': 'order',
+  'Must start with http:// or https://': 'url',
+};
+
+/** A form's values as the server takes them: empty fields left out, and date-times as instants. */
+export const toBody = (values: FieldValues, timeZone: string) =>
+  Object.fromEntries(
+    Object.entries(values)
+      .filter(([, value]) => (value ?? '') !== '')
+      .map(([field, value]) => [
+        field,
+        INSTANT_FIELDS.includes(field) ? fromWallClock(value, timeZone) : value,
+      ]),
+  );
+
+function wordingOf(issue: z.core.$ZodIssue) {
+  if (issue.code !== 'custom' && String(issue.input ?? '').trim() === '') return 'ra.validation.required';
+  if (issue.code === 'too_big')
+    return {
+      message: `rules.${issue.origin === 'string' ? 'long' : 'max'}`,
+      args: { limit: String(issue.maximum) },
+    };
+  if (issue.code === 'too_small') return { message: 'rules.min', args: { limit: String(issue.minimum) } };
+  return `rules.${RULES[issue.message] ?? 'invalid'}`;
+}
+
+export function errorsOf(schema: z.ZodType, body: FieldValues) {
+  const errors = {};
+  const issues = schema.safeParse(body, { reportInput: true }).error?.issues ?? [];
+  for (const issue of issues.toReversed()) set(errors, issue.path.join('.'), wordingOf(issue));
+  return errors;
+}

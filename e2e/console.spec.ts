@@ -1,0 +1,110 @@
+import { expect, PASSWORD, signIn, test } from './support';
+
+test.use({ viewport: { width: 1280, height: 800 }, isMobile: false, timezoneId: 'Asia/Tokyo' });
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/console/');
+  await page.getByLabel('Username').fill('admin');
+  await page.locator('input[type=password]').fill(PASSWORD);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+});
+
+test("publishes an event on the university's clock, from a browser in another zone", async ({
+  page,
+  demo,
+}) => {
+  await page.getByRole('menuitem', { name: 'Events' }).click();
+  await page.getByRole('link', { name: 'Create' }).click();
+  await page.getByLabel('Title').fill('Open day');
+  await page.getByLabel('Start').fill('2027-05-03T18:30');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Required', { exact: true })).toBeVisible();
+  await page.getByLabel('Place').fill('Aula Magna');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('row', { name: /Open day/ })).toContainText('18:30');
+  const events = await (await demo.as('teacher')).get('/events');
+  expect(events).toContainEqual(
+    expect.objectContaining({ title: 'Open day', start: '2027-05-03T22:30:00.000Z' }),
+  );
+  await signIn(page);
+  await page.goto('/app/events');
+  await expect(page.getByText('Open day')).toBeVisible();
+});
+
+test("shows an import's problems, then its dry run, and imports once confirmed", async ({
+  page,
+  allowError,
+}) => {
+  allowError(/422/);
+  const choose = (row: string) =>
+    page.locator('input[type=file]').setInputFiles({
+      name: 'holidays.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(`date,name\n${row}\n`),
+    });
+  await page.getByRole('menuitem', { name: 'Import a term' }).click();
+  await choose('never,Anniversary');
+  await expect(page.getByRole('row', { name: /holidays.csv 2 date/ })).toBeVisible();
+  await choose('2027-05-04,Anniversary');
+  await expect(page.getByRole('row', { name: 'Holidays 1 0 0' })).toBeVisible();
+  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await expect(page.getByText('Imported', { exact: true })).toBeVisible();
+});
+
+const RECORDS = {
+  News: { Title: 'A first', Text: 'Words', 'Source portal': 'Rectoría', 'Reference in the portal': 'n-1' },
+  Outreach: {
+    Title: 'A first',
+    Place: 'Hall',
+    Start: '2027-05-03T10:00',
+    End: '2027-05-03T12:00',
+    Places: '9',
+  },
+  Links: { Title: 'A first', Group: 'A group', 'Web address': 'https://example.org/' },
+  Menus: { Cafeteria: 'A first', 'Monday of the week': '2027-05-03' },
+  Holidays: { Name: 'A first', Date: '2020-05-04' },
+  'Points of interest': { Name: 'A first', Campus: 'A campus', Latitude: '-33.4', Longitude: '-70.6' },
+};
+
+test('adds and deletes a record of each other kind', async ({ page }) => {
+  for (const [name, fields] of Object.entries(RECORDS)) {
+    await page.getByRole('menuitem', { name }).click();
+    await expect(page.locator('#react-admin-title')).toHaveText(name);
+    await page.getByRole('link', { name: 'Create' }).click();
+    for (const [label, value] of Object.entries(fields))
+      await page.getByLabel(label, { exact: true }).fill(value);
+    if (name === 'Points of interest') {
+      await page.getByRole('combobox', { name: 'Type' }).click();
+      await page.getByRole('option', { name: 'Building' }).click();
+    }
+    if (name === 'Menus') {
+      await page.getByRole('button', { name: 'Add' }).click();
+      await page.getByLabel('Date', { exact: true }).fill('2027-05-04');
+      await page.getByRole('button', { name: 'Add' }).first().click();
+      await page.getByLabel('Name', { exact: true }).fill('Cazuela');
+      await page.getByLabel('Price').fill('3200');
+    }
+    await page.getByRole('button', { name: 'Save' }).click();
+    const cell = page.getByRole('cell', { name: 'A first' });
+    await cell.click();
+    await page.getByRole('button', { name: 'Delete' }).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Confirm' }).click();
+    await expect(page.getByRole('link', { name: 'Create' })).toBeVisible();
+    await expect(cell).toBeHidden();
+  }
+});
+
+// The demo has only a registrar, so the role is changed in the browser. The server has its own guard.
+test('offers the content role neither holidays nor the import', async ({ page }) => {
+  await expect(page.getByRole('menuitem', { name: 'Holidays' })).toBeVisible();
+  await page.evaluate("sessionStorage.setItem('role', 'content')");
+  await page.reload();
+  await expect(page.getByRole('menuitem')).toHaveText([
+    'News',
+    'Events',
+    'Outreach',
+    'Points of interest',
+    'Menus',
+    'Links',
+  ]);
+});
