@@ -26,7 +26,8 @@ export type RootParams = {
   Activity: { id: string };
   Event: { id: string };
   Course: { sectionId: string };
-  Block: { blockId: string; mode?: 'code' | 'manual' };
+  /** `mode` starts that mode; `view` only shows it. */
+  Block: { blockId: string; mode?: 'code' | 'manual'; view?: 'code' | 'manual' };
   Projector: { blockId: string };
   LogbookEditor: { blockId: string; entryId?: string };
   Notify: { sectionId: string; blockId?: string };

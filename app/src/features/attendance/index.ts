@@ -1,12 +1,5 @@
-import type { QueueSender } from '@/platform/queue';
-
-export const BlockScreen = () => null;
-export const ProjectorScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
-export const queueSender: QueueSender = {
-  kind: 'attendance',
-  retryDelays: [],
-  batchSize: 1,
-  laneOf: ({ id }) => id,
-  send: () => Promise.resolve(),
-};
+export { BlockScreen } from './BlockScreen';
+export { RefusedMarks } from './components/RefusedMarks';
+export { prefetch } from './data/blockCache';
+export { queueSender } from './data/markQueue';
+export { ProjectorScreen } from './ProjectorScreen';

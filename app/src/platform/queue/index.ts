@@ -14,7 +14,8 @@ export function defineQueue<Payload>(sender: QueueSender<Payload>) {
   return {
     sender,
     items: () => ownItems(queueStore.getState()),
-    useItems: () => queueStore(useShallow(ownItems)),
+    useItems: (isWanted: (item: QueueItem<Payload>) => boolean = () => true) =>
+      queueStore(useShallow((state) => ownItems(state).filter(isWanted))),
     subscribe: (listener: () => void) => queueStore.subscribe(listener),
 
     /** Resolves once the entries are on disk, and rejects if they cannot be. An id already queued is replaced. */

@@ -1,0 +1,80 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useCourse } from '@/features/courses/queries';
+import { useFormat } from '@/platform/format';
+import { dotted } from '@/platform/text';
+import { BlockStateBadge, DetailHeader, Empty, Screen, Segments } from '@/ui';
+import { BlockFooter } from './components/BlockFooter';
+import { BlockLoader } from './components/BlockLoader';
+import { BulkMarking } from './components/BulkMarking';
+import { CodeMode } from './components/CodeMode';
+import { ManualMode } from './components/ManualMode';
+import { RefusedMarks } from './components/RefusedMarks';
+import { publishBlock } from './data/blockCache';
+import { useBlock } from './data/registerStore';
+import { useManualTools } from './useManualTools';
+import { useMode } from './useMode';
+
+export function BlockScreen({ route }: RootScreenProps<'Block'>) {
+  const { blockId } = route.params;
+  useFocusEffect(useCallback(() => () => publishBlock(blockId), [blockId]));
+  return (
+    <BlockLoader key={blockId} blockId={blockId}>
+      {(isLive) => <Block isLive={isLive} />}
+    </BlockLoader>
+  );
+}
+
+function Block({ isLive }: { isLive: boolean }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { block } = useBlock();
+  const { view, show, startCode, isStartingCode } = useMode();
+  const tools = useManualTools();
+  const header = (
+    <DetailHeader
+      title={useCourse(block.sectionId).data?.name ?? t('attendance.title')}
+      subtitle={dotted(format.day(block.date), `${block.start}–${block.end}`, block.room)}
+      trailing={<BlockStateBadge state={block.state} />}
+    />
+  );
+
+  if (block.state === 'holiday' || block.state === 'cancelled') {
+    return (
+      <Screen header={header}>
+        <RefusedMarks blockId={block.id} />
+        <Empty
+          icon={block.state === 'holiday' ? 'sunny-outline' : 'close-circle-outline'}
+          title={t(`common.refusal.${block.state}`)}
+          message={t('attendance.noClass')}
+        />
+      </Screen>
+    );
+  }
+  const footer = (
+    <>
+      {view === 'manual' && <BulkMarking tools={tools} />}
+      <BlockFooter />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer} scroll={false}>
+      <Segments
+        label={t('attendance.mode.label')}
+        value={view}
+        onChange={show}
+        options={[
+          { value: 'code', label: t('attendance.mode.code'), icon: 'keypad-outline' },
+          { value: 'manual', label: t('attendance.mode.manual'), icon: 'list-outline' },
+        ]}
+      />
+      {view === 'code' ? (
+        <CodeMode isLive={isLive} isStarting={isStartingCode} onStart={startCode} />
+      ) : (
+        <ManualMode tools={tools} />
+      )}
+    </Screen>
+  );
+}
