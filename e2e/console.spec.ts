@@ -108,3 +108,16 @@ test('offers the content role neither holidays nor the import', async ({ page })
     'Links',
   ]);
 });
+
+test('keeps what was typed when the server refuses an edit', async ({ page, allowError }) => {
+  allowError(/409/);
+  await page.getByRole('menuitem', { name: 'Holidays' }).click();
+  await page.getByRole('cell', { name: '2027-05-21' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Moved');
+  await page.getByLabel('Date', { exact: true }).fill('2027-03-26');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('This already exists')).toBeVisible();
+  await page.getByLabel('Date', { exact: true }).fill('2027-05-20');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('row', { name: 'Moved 2027-05-20' })).toBeVisible();
+});

@@ -10,6 +10,7 @@ import { dataProvider } from './dataProvider';
 import { ImportPage } from './import/ImportPage';
 import { i18nProvider } from './locales';
 import { resources } from './resources';
+import { SignInPage } from './SignInPage';
 import { theme } from './theme';
 
 const root = createRoot(document.getElementById('root') ?? document.body);
@@ -24,6 +25,7 @@ call(universityRoutes.university).then(
           theme={theme}
           darkTheme={null}
           title="University Staff"
+          loginPage={SignInPage}
           requireAuth
           disableTelemetry
         >

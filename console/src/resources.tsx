@@ -94,7 +94,8 @@ export const resources = {
     HolidayInput,
     ['localName', 'date'],
     <>
-      <TextInput source="localName" />
+      {/* An input named localName would hide the form element's own property of that name. */}
+      <TextInput source="localName" slotProps={{ htmlInput: { name: 'holiday' } }} />
       <DateInput source="date" />
     </>,
   ),

@@ -16,8 +16,10 @@ export const theme: RaThemeOptions = {
   components: {
     MuiAppBar: { defaultProps: { elevation: 0 } },
     MuiCard: { defaultProps: { variant: 'outlined' }, styleOverrides: { root: { borderColor: BORDER } } },
-    MuiTextField: { defaultProps: { variant: 'outlined', fullWidth: true, margin: 'dense' } },
-    MuiFormControl: { defaultProps: { variant: 'outlined', fullWidth: true, margin: 'dense' } },
+    MuiTextField: { defaultProps: { variant: 'outlined', fullWidth: true, margin: 'dense', size: 'small' } },
+    MuiFormControl: {
+      defaultProps: { variant: 'outlined', fullWidth: true, margin: 'dense', size: 'small' },
+    },
     MuiTableCell: { styleOverrides: { head: { backgroundColor: CARD } } },
     RaLogin: { styleOverrides: { root: { backgroundImage: 'none', backgroundColor: INK } } },
     RaMenuItemLink: {

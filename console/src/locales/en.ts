@@ -1,4 +1,5 @@
 export const en = {
+  tagline: 'Back office',
   clock: 'University time (%{timeZone})',
   resources: {
     news: {

@@ -1,4 +1,5 @@
 export const es = {
+  tagline: 'Administración',
   clock: 'Hora de la universidad (%{timeZone})',
   resources: {
     news: {
