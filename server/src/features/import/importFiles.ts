@@ -53,7 +53,8 @@ export async function importFiles(
   { dryRun = false, allowRemovals = false, onStep = () => undefined }: ImportOptions = {},
 ): Promise<ImportReport> {
   const problems = new Findings();
-  const input = await readFiles(files, problems, onStep);
+  const notes = new Findings();
+  const input = await readFiles(files, { problems, notes, onStep });
 
   return db.transaction(async (sql) => {
     await lockCalendar(sql);
@@ -64,8 +65,7 @@ export async function importFiles(
       ChangeKind.options.map((kind) => [kind, { added: 0, changed: 0, removed: 0 }]),
     ) as ImportReport['changes'];
     const run: Run = {
-      ...{ sql, clock, timeZone, input, problems, changes, onStep },
-      notes: new Findings(),
+      ...{ sql, clock, timeZone, input, problems, notes, changes, onStep },
       removals: [],
       stale: { courses: new Set(), terms: new Set(), holidays: new Set(), firstSchedules: new Set() },
     };
@@ -73,7 +73,7 @@ export async function importFiles(
       onStep(`Checking ${name}`);
       await save(run);
     }
-    const { removals, notes } = run;
+    const { removals } = run;
     const needsConsent = removals.length > 0 && !allowRemovals && !dryRun;
     await generateBlocks(run, dryRun || needsConsent || problems.count > 0);
 

@@ -4,8 +4,11 @@ import { handle } from '../../platform/http/endpoint';
 import { importFiles } from './importFiles';
 import { receiveFiles } from './upload';
 
+export { readPaths } from './disk';
 export type { ImportFile } from './files';
 export { WEEKDAY_NAMES } from './files/dates';
+export type { ImportOptions } from './importFiles';
+export { describeOutcome } from './outcome';
 export { importFiles };
 
 export const termImport: Feature = ({ db, clock, settings: { timeZone } }) => {

@@ -19,6 +19,7 @@ export const fold = (text: string) =>
 
 const FORMAT_AS_TEXT = 'Format the column as text and enter the values again';
 const SCIENTIFIC = /^\d([.,]\d+)?E\+\d+$/i;
+const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/;
 // UTF-8 that was once read as Windows-1252, or a letter that a conversion gave up on.
 const GARBLED = /Ã[\u0080-¿‘“‰šœ]|\uFFFD/;
 
@@ -29,6 +30,7 @@ export const text =
     if (cell.length > maxLength) return new Fault(`${quoted(cell)} is longer than ${maxLength} characters`);
     if (!isStorable(cell) || /\p{Cc}/u.test(cell))
       return new Fault(`${quoted(cell)} holds a control character`);
+    if (FORMULA_ERROR.test(cell)) return new Fault(`${quoted(cell)} is the result of a formula that failed`);
     if (GARBLED.test(cell)) {
       return new Fault(`${quoted(cell)} has garbled accents. Export the file again as CSV UTF-8`);
     }

@@ -1,54 +1,67 @@
 import { isUtf8 } from 'node:buffer';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import type { ImportKind } from '@university-staff/core/import';
+import { MAX_IMPORT_ROWS, type ImportKind } from '@university-staff/core/import';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
-import { HEADER_SEARCH_ROWS, headingsIn, type TableReader } from './table';
+import { findHeader, HEADER_SEARCH_ROWS } from './header';
+import type { TableReader } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SEPARATOR_LINE = /^"?sep=.?"?[,;\t]*(\r\n|\r|\n)/i;
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 32 * 1024;
+const LONGEST_ROW = 4 * CHUNK_BYTES;
+const ENDLESS_ROW =
+  'A quote opens in this row and does not close at the end of its cell, or the row is far too long';
 
 const optionsFor = (delimiter: string): Options => ({
   delimiter,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
-  ltrim: true,
-  max_record_size: CHUNK_BYTES,
+  trim: true,
 });
 
-/** The right separator is the one that yields the kind's own header. */
-function readStart(bytes: Buffer, kind: ImportKind) {
-  const attempts = SEPARATORS.map((separator) => {
-    const options = { ...optionsFor(separator), to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
-    const firstRows = parseAtOnce(bytes.subarray(0, CHUNK_BYTES), options);
-    return { separator, firstRows, score: Math.max(0, ...firstRows.map((row) => headingsIn(kind, row))) };
-  });
-  return attempts.reduce((best, attempt) => (attempt.score > best.score ? attempt : best));
-}
-
+/** The file as UTF-8, and its lines after the first, counted only as far as an import's limit. */
 export function decodeCsv(bytes: Buffer) {
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
-  return Buffer.from(text.replace(SEPARATOR_LINE, ''));
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').replace(SEPARATOR_LINE, '');
+  const lineEnd = /\r\n?|\n/g;
+  let rowCount = 0;
+  while (rowCount <= MAX_IMPORT_ROWS && lineEnd.test(text) && lineEnd.lastIndex < text.length) rowCount += 1;
+  return { utf8: Buffer.from(text), rowCount };
 }
 
-export async function readCsv(file: string, utf8: Buffer, kind: ImportKind, table: TableReader) {
-  const { separator, firstRows } = readStart(utf8, kind);
-  const readRow = table.begin(file, firstRows);
+/** The right separator is the one that yields the kind's own header. */
+function findLayout(utf8: Buffer, kind: ImportKind) {
+  return SEPARATORS.map((separator) => {
+    const options = { ...optionsFor(separator), to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
+    return { separator, header: findHeader(kind, parseAtOnce(utf8.subarray(0, CHUNK_BYTES), options)) };
+  }).reduce((best, layout) => (layout.header.given.length > best.header.given.length ? layout : best));
+}
+
+export async function readCsv(file: string, utf8: Buffer, table: TableReader) {
+  const { separator, header } = findLayout(utf8, table.kind);
+  const readRow = table.begin(file, header);
   if (!readRow) return;
-  let row = 0;
-  const parser = parse(optionsFor(separator)).on('data', (cells: string[]) => readRow(cells, ++row));
-  const ended = new Promise<unknown>((resolve) => parser.on('end', resolve).on('error', resolve));
-  for (let start = 0; start < utf8.length && !parser.destroyed; start += CHUNK_BYTES) {
-    await nextTurn();
+
+  let row = -1;
+  let bytesSinceRow = 0;
+  const parser = parse(optionsFor(separator)).on('data', (cells: string[]) => {
+    bytesSinceRow = 0;
+    readRow(cells, ++row);
+  });
+  const ended = new Promise<unknown>((resolve) => parser.on('close', resolve).on('error', resolve));
+  // The parser is slow on rows that differ in width from the first, which may be a title. This is row 0.
+  parser.write(`${separator.repeat(header.titles.length - 1)}\n`);
+  for (let start = 0; start < utf8.length && bytesSinceRow < LONGEST_ROW; start += CHUNK_BYTES) {
+    bytesSinceRow += CHUNK_BYTES;
     parser.write(utf8.subarray(start, start + CHUNK_BYTES));
+    await nextTurn();
   }
-  parser.end();
+  const isEndless = bytesSinceRow >= LONGEST_ROW;
+  if (isEndless) parser.destroy();
+  else parser.end();
   const error = await ended;
-  if (error instanceof CsvError) {
-    const cause = 'A quote opens in this row and never closes, or the row is far too long';
-    table.refuse({ file, row: Number(error.records) + 1 }, null, cause);
-  } else if (error) throw error;
+  if (isEndless || error instanceof CsvError) table.refuse({ file, row: row + 1 }, null, ENDLESS_ROW);
+  else if (error) throw error;
 }

@@ -56,6 +56,13 @@ export const date: CellReader<string> = (cell) => {
   return new Fault(`${quoted(cell)} ${cause}. ${HOW_TO_WRITE}`);
 };
 
+/** What a date written in digits shows about the order of day and month in its file. */
+export function dateOrderOf(cell: string) {
+  const [, day, month] = /^(\d{1,2})[-/.](\d{1,2})[-/.]\d{4}/.exec(cell)?.map(Number) ?? [];
+  if (day === undefined || day === month) return null;
+  return day > 12 ? 'day first' : 'either';
+}
+
 const CLOCK_TIME = /^(?<h>\d{1,2})[:.h](?<m>\d\d)(?::00)? ?(?:(?<half>[ap])\.? ?m\.?|h(?:rs)?\.?)?$/i;
 
 export const time: CellReader<string> = (cell) => {

@@ -1,31 +1,75 @@
+import { extname } from 'node:path';
 import { ImportKind } from '@university-staff/core/import';
-import type { Findings } from '../findings';
+import { createRowCounter } from '../limits';
+import type { Run } from '../run';
 import { fold } from './cells';
 import { decodeCsv, readCsv } from './csv';
+import { findHeader } from './header';
 import type { Input } from './layouts';
 import { TableReader } from './table';
+import { readWorkbook } from './workbook';
 
 export interface ImportFile {
   name: string;
   bytes: Buffer;
 }
 
-const kindNamed = (name: string) => ImportKind.options.find((kind) => fold(kind) === fold(name));
+const KNOWN_NAMES = `The names are ${ImportKind.options.join(', ')}`;
+const isCsv = (name: string) => /\.(csv|tsv|txt)$/i.test(name);
+const isWorkbook = (name: string) => /\.xlsx$/i.test(name);
+const stemOf = (name: string) => name.slice(0, -extname(name).length);
 
+/** Reads every file into typed rows. Whatever is wrong with them goes to `problems`. */
 export async function readFiles(
   files: readonly ImportFile[],
-  problems: Findings,
-  onStep: (step: string) => void,
+  { problems, notes, onStep }: Pick<Run, 'problems' | 'notes' | 'onStep'>,
 ) {
-  const tables = Object.fromEntries(
-    ImportKind.options.map((kind) => [kind, new TableReader(kind, problems)]),
-  ) as Record<ImportKind, TableReader>;
-  for (const { name, bytes } of files) {
+  const tables = ImportKind.options.map((kind) => new TableReader(kind, problems, notes));
+  const tableNamed = (name: string) => tables.find(({ kind }) => fold(kind) === fold(name));
+  const countRows = createRowCounter();
+
+  async function readSheets({ name, bytes }: ImportFile) {
+    let isOnlySheet = false;
+    let readRow: ReturnType<TableReader['begin']>;
+    for await (const message of readWorkbook(bytes)) {
+      if (message.type === 'opened') {
+        countRows(message.rowCount);
+        isOnlySheet = message.sheetCount === 1;
+        if (message.sheetCount === 0) problems.add({ file: name }, null, 'The workbook is empty');
+      } else if (message.type === 'rows') {
+        const { sheet, start, rows } = message;
+        if (start === 0) {
+          const file = `${name}:${sheet}`;
+          const table = tableNamed(sheet) ?? (isOnlySheet ? tableNamed(stemOf(name)) : undefined);
+          if (!table) problems.add({ file }, null, `Unknown sheet. ${KNOWN_NAMES}`);
+          readRow = table?.begin(file, findHeader(table.kind, rows));
+        }
+        rows.forEach((cells, index) => readRow?.(cells, start + index + 1));
+      } else {
+        problems.add({ file: name }, null, 'The workbook is damaged, has a password, or is not XLSX');
+      }
+    }
+  }
+
+  // All are counted before any is parsed, so that too many rows are refused at once.
+  const texts = files
+    .filter(({ name }) => isCsv(name))
+    .map(({ name, bytes }) => {
+      const { utf8, rowCount } = decodeCsv(bytes);
+      countRows(rowCount);
+      return { name, utf8 };
+    });
+  for (const file of files.filter(({ name }) => !isCsv(name))) {
+    onStep(`Reading ${file.name}`);
+    if (isWorkbook(file.name)) await readSheets(file);
+    else problems.add({ file: file.name }, null, 'Unknown kind of file. Save it as .csv or .xlsx');
+  }
+  for (const { name, utf8 } of texts) {
     onStep(`Reading ${name}`);
-    const kind = kindNamed(name.replace(/\.(csv|tsv|txt)$/i, ''));
-    if (kind) await readCsv(name, decodeCsv(bytes), kind, tables[kind]);
-    else problems.add({ file: name }, null, `Unknown file. The names are ${ImportKind.options.join(', ')}`);
+    const table = tableNamed(stemOf(name));
+    if (table) await readCsv(name, utf8, table);
+    else problems.add({ file: name }, null, `Unknown file. ${KNOWN_NAMES}`);
   }
   // Each reader gives its rows the shape of its kind's columns.
-  return Object.fromEntries(ImportKind.options.map((kind) => [kind, tables[kind].rows])) as unknown as Input;
+  return Object.fromEntries(tables.map((table) => [table.kind, table.finish()])) as unknown as Input;
 }

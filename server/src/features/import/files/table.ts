@@ -1,117 +1,109 @@
 import type { ImportKind } from '@university-staff/core/import';
 import { keyFrom } from '../batches';
 import { quoted, type Findings, type Place } from '../findings';
-import { Fault, fold, type Cell } from './cells';
-import { COLUMNS, KEYS, type Column, type Rows } from './layouts';
-
-/** Titles and empty rows may come first, but not without end. */
-export const HEADER_SEARCH_ROWS = 50;
-const LONGEST_CELL = 2000;
+import { Fault, type Cell } from './cells';
+import { dateOrderOf } from './dates';
+import { tidy, type Header, type RawCell } from './header';
+import { KEYS, type Rows } from './layouts';
 
 type AnyRow = Place & Record<string, unknown>;
-type PlacedColumn = Column & { name: string; index: number };
 
-/** A cell as it comes from a file. */
-export type RawCell = string | boolean | Date | null | undefined;
-
-const NEEDS_TIDYING = /[^!-~]/;
-
-function tidy(raw: RawCell): Cell {
-  if (raw instanceof Date) return Number.isNaN(raw.getTime()) ? 'Invalid date' : raw;
-  const cell = String(raw ?? '');
-  if (!NEEDS_TIDYING.test(cell)) return cell;
-  // Normalising takes quadratic time on some texts, and a cell this long is refused anyway.
-  const spaced = cell
-    .replace(/[\u200B\u200E\u200F\u00AD\uFEFF]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-  return spaced.length > LONGEST_CELL ? spaced : spaced.normalize('NFC');
-}
-
-const columnsOf = (kind: ImportKind) => Object.entries<Column>(COLUMNS[kind]);
-const headings = (cells: readonly RawCell[]) =>
-  cells.map((cell) => fold(String(tidy(cell)).slice(0, LONGEST_CELL)));
-
-/** How many of a kind's columns a row names. */
-export function headingsIn(kind: ImportKind, cells: readonly RawCell[]) {
-  const names = headings(cells);
-  return columnsOf(kind).filter(([name]) => names.includes(fold(name))).length;
-}
+const TOO_MANY_CELLS =
+  'The row has more cells than the header. Put quotes around a cell that holds the separator';
 
 /** Turns the rows of every file of one kind into typed rows, and reports what is wrong with them. */
 export class TableReader {
   readonly rows: Rows<AnyRow> = { sound: [], flawed: [], hasGaps: false };
   private readonly byKey = new Map<string, AnyRow>();
+  /** For each file, its first date that reads both ways, or null once a date has shown the day to be first. */
+  private readonly doubtfulDates = new Map<string, { row: AnyRow; column: string; cell: string } | null>();
 
   constructor(
-    private readonly kind: ImportKind,
+    readonly kind: ImportKind,
     private readonly problems: Findings,
+    private readonly notes: Findings,
   ) {}
 
+  /** Reports something that keeps rows from being read. */
   refuse(place: Place, column: string | null, message: string) {
     this.problems.add(place, column, message);
     this.rows.hasGaps = true;
   }
 
-  /** Finds the header among a file's first rows. Gives what reads each row of the file, if it can be read. */
-  begin(file: string, firstRows: readonly (readonly RawCell[])[]) {
-    const scores = firstRows.map((cells) => headingsIn(this.kind, cells));
-    const best = Math.max(0, ...scores);
-    const all = columnsOf(this.kind);
-    const requiredNames = all.filter(([, column]) => !('empty' in column)).map(([name]) => name);
-    if (best === 0) {
-      return void this.refuse(
-        { file, row: 1 },
-        null,
-        `No header names the columns ${requiredNames.join(', ')}`,
-      );
-    }
-    const headerRow = scores.indexOf(best) + 1;
-    const names = headings(firstRows[headerRow - 1] ?? []);
-    const columns = all.map(([name, column]) => ({ ...column, name, index: names.indexOf(fold(name)) }));
-    const problemsBefore = this.problems.count;
-    for (const { name, index } of columns) {
-      const place = { file, row: headerRow };
-      if (index < 0 && requiredNames.includes(name))
-        this.refuse(place, name, `The column ${name} is missing`);
-      if (index !== names.lastIndexOf(fold(name))) this.refuse(place, name, `Two columns are named ${name}`);
-    }
-    if (this.problems.count > problemsBefore) return;
-
-    const given = columns.filter(({ index }) => index >= 0);
+  /** Gives what reads each row of a file, unless its header has a problem. */
+  begin(file: string, header: Header) {
+    if (!this.accepts({ file, row: header.row }, header)) return;
     return (cells: readonly RawCell[], row: number) => {
-      if (row > headerRow) this.read({ file, row }, cells.map(tidy), given, names.length);
+      if (row > header.row) this.read({ file, row }, cells.map(tidy), header);
     };
   }
 
-  private read(row: AnyRow, cells: Cell[], columns: PlacedColumn[], width: number) {
-    if (cells.every((cell) => cell === '')) return;
+  finish() {
+    for (const doubt of this.doubtfulDates.values()) {
+      if (!doubt) continue;
+      const { row, column, cell } = doubt;
+      this.notes.add(row, column, `Dates are read day first, so ${quoted(cell)} is ${row[column]}`);
+    }
+    return this.rows;
+  }
+
+  private accepts(place: Place, { titles, columns, given }: Header) {
+    const missing = columns
+      .filter((column) => column.index < 0 && !('empty' in column))
+      .map(({ name }) => name);
+    if (given.length === 0) {
+      const names = missing.join(', ');
+      this.refuse(
+        place,
+        null,
+        `There is no header with the columns ${names}. Is it a CSV file of ${this.kind}?`,
+      );
+      return false;
+    }
+    const repeated = given.filter(({ isRepeated }) => isRepeated);
+    for (const name of missing) this.refuse(place, name, `The column ${name} is missing`);
+    for (const { name } of repeated) this.refuse(place, name, `Two columns are named ${name}`);
+    // A misspelt optional column would otherwise go unnoticed.
+    const ignored = titles.filter((title, index) => title && !given.some((column) => column.index === index));
+    if (ignored.length > 0)
+      this.notes.add(place, null, `Columns that are ignored: ${quoted(ignored.join(', '))}`);
+    return missing.length + repeated.length === 0;
+  }
+
+  private read(row: AnyRow, cells: Cell[], { titles, given }: Header) {
+    // Files that were pasted together repeat their header.
+    if (!cells.some(Boolean) || given.every(({ index }) => cells[index] === titles[index])) return;
     const problemsBefore = this.problems.count;
-    for (const { name, index, read, empty } of columns) {
+    for (const { name, index, read, empty } of given) {
       const cell = cells[index];
       const value = cell ? read(cell) : empty;
       if (value instanceof Fault) this.problems.add(row, name, value.cause);
       else if (value === undefined) this.problems.add(row, name, 'The cell is empty');
       else row[name] = value;
+      if (typeof cell === 'string' && typeof value === 'string' && value !== cell)
+        this.watchDates(row, name, cell);
     }
-    if (cells.findLastIndex(Boolean) >= width) {
-      this.problems.add(
-        row,
-        null,
-        'The row has more cells than the header. Put quotes around a cell with a separator',
-      );
-    }
+    if (cells.findLastIndex(Boolean) >= titles.length) this.problems.add(row, null, TOO_MANY_CELLS);
     if (this.problems.count > problemsBefore) this.rows.flawed.push(row);
-    else this.keepOnce(row, columns);
+    else this.keepOnce(row, given);
   }
 
-  private keepOnce(row: AnyRow, columns: PlacedColumn[]) {
+  private watchDates(row: AnyRow, column: string, cell: string) {
+    const order = dateOrderOf(cell);
+    if (order === 'day first') this.doubtfulDates.set(row.file, null);
+    if (order === 'either' && !this.doubtfulDates.has(row.file)) {
+      this.doubtfulDates.set(row.file, { row, column, cell });
+    }
+  }
+
+  private keepOnce(row: AnyRow, columns: Header['given']) {
     const keyColumns: string[] = KEYS[this.kind];
     const key = keyFrom(row, keyColumns);
     const earlier = this.byKey.get(key);
     if (!earlier) {
       this.byKey.set(key, row);
-      return void this.rows.sound.push(row);
+      this.rows.sound.push(row);
+      return;
     }
     const other = columns.find(({ name, empty }) => row[name] !== (earlier[name] ?? empty))?.name;
     if (!other) return;

@@ -1,0 +1,55 @@
+import { on } from 'node:events';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Worker } from 'node:worker_threads';
+import { MINUTE } from '@university-staff/core/calendar';
+import { MAX_IMPORT_FILES, MAX_IMPORT_ROWS } from '@university-staff/core/import';
+import { paths } from '../../../paths';
+import { Refusal } from '../../../platform/errors';
+import { ROWS_PER_BATCH } from '../batches';
+import { MEGABYTE, ROW_LIMIT, tooLarge } from '../limits';
+import type { RawCell } from './header';
+
+const MAX_UNPACKED_MEGABYTES = 200;
+const HEAP_MEGABYTES = 512;
+const PATIENCE = 3 * MINUTE;
+
+type Message =
+  | { type: 'opened'; sheetCount: number; rowCount: number }
+  /** `start` is the index of the first of these rows in its sheet. */
+  | { type: 'rows'; sheet: string; start: number; rows: RawCell[][] }
+  | { type: 'unreadable' };
+
+const tooLargeWhenOpened = () =>
+  tooLarge(`${ROW_LIMIT}, and a workbook ${MAX_UNPACKED_MEGABYTES} MB when unpacked`);
+
+/** Gives the workbook's size and then its sheets' rows in order, or says that it is unreadable. */
+export async function* readWorkbook(bytes: Buffer): AsyncGenerator<Message> {
+  const worker = new Worker(paths.workbookReader, {
+    workerData: {
+      bytes,
+      maxUnpackedBytes: MAX_UNPACKED_MEGABYTES * MEGABYTE,
+      // Headers do not count.
+      maxRows: MAX_IMPORT_ROWS + MAX_IMPORT_FILES,
+      rowsPerMessage: ROWS_PER_BATCH,
+    },
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
+  });
+  // The loop below hears of a failure. One that comes after it must not end the process.
+  worker.on('error', () => undefined);
+  try {
+    const until = { close: ['exit'], signal: AbortSignal.timeout(PATIENCE) };
+    for await (const [message] of on(worker, 'message', until)) {
+      if (message.type === 'end') return;
+      if (message.type === 'tooLarge') throw tooLargeWhenOpened();
+      worker.postMessage('next');
+      yield message;
+      await nextTurn();
+    }
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') throw tooLargeWhenOpened();
+  } finally {
+    await worker.terminate();
+  }
+  yield { type: 'unreadable' };
+}
