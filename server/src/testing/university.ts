@@ -103,6 +103,8 @@ export async function createUniversity(server, sections, { start = FIRST_DAY, en
       who.put(`/blocks/${block.id}/marks`, {
         marks: Object.entries(statuses).map(([name, status]) => ({ studentId: id(name), status, ...extra })),
       }),
+    cancel: ({ id: blockId }) =>
+      server.context.db.sql("UPDATE blocks SET state = 'cancelled' WHERE id = $1", [blockId]),
     close: (block, who = teacher) => who.post(`/blocks/${block.id}/close`),
     /** The roster as `{ name: 'present by code' | 'absent by hand' | 'absent automatically' | null }`. */
     async roster(block, who = teacher) {

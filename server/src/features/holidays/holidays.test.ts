@@ -3,15 +3,16 @@ import { client, ok, refusal } from '../../testing/client';
 import { startTestServer } from '../../testing/server';
 import { createUniversity, upload } from '../../testing/university';
 import { saveAdmin } from '../admin';
+import { incompleteBlocks } from '../attendance';
 import { nationalHolidays } from '.';
 
 const server = await startTestServer();
 const { admin } = server;
 const declare = async (date) => ok(await admin.post('/admin/holidays', { date, localName: 'Paro' }));
 const statesOn = async (u, from, to?) => (await u.blocks(from, to)).map(({ state }) => state);
-const alertsFor = async (u, date) => {
-  const ids = (await u.blocks(date)).map(({ id }) => id);
-  return ok(await u.teacher.get('/news')).filter(({ blockId }) => ids.includes(blockId)).length;
+const alertsFor = async (u, day) => {
+  const alerting = await incompleteBlocks(server.context.db.sql, u.id('teacher'), server.clock.now());
+  return alerting.filter(({ date }) => date === day).length;
 };
 
 test("Chile's holidays have Holy Saturday, and not Easter Sunday or the banks' last day of the year", async () => {

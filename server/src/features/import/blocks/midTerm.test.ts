@@ -19,14 +19,11 @@ async function inSecondWeek(sections) {
   return { ...u, past: () => u.blocks(FIRST_DAY, SECOND_WEEK) };
 }
 
-const writeLogbook = async (u, block) =>
-  ok(
-    await u.teacher.post('/logbook', {
-      id: crypto.randomUUID(),
-      blockId: block.id,
-      topic: 'Plan',
-      activities: '',
-    }),
+const writeLogbook = (u, block) =>
+  server.context.db.sql(
+    `INSERT INTO logbook_entries (id, block_id, author_id, topic, activities, updated_at)
+     VALUES ($1, $2, $3, 'Plan', '', $4)`,
+    [crypto.randomUUID(), block.id, u.id('teacher'), block.startsAt],
   );
 
 test('a new room reaches only blocks that have not started, which keep their ids', async () => {
@@ -48,8 +45,7 @@ test('a moved slot spares blocks that are open, cancelled or have a logbook entr
   const [open, cancelled, planned] = await u.blocks();
   await u.enter(FIRST_DAY, -5);
   await u.startCode(open);
-  const alert = { id: crypto.randomUUID(), category: 'cancellation', title: 'Off', body: 'No class' };
-  ok(await u.teacher.post('/alerts', { ...alert, sectionIds: [u.id('A')], blockId: cancelled.id }));
+  await u.cancel(cancelled);
   await writeLogbook(u, planned);
 
   const { changes } = ok(await u.reimport({ A: { slots: [{ day: 'Tuesday', block: 3 }] } }));

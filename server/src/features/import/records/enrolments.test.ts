@@ -91,14 +91,7 @@ test('dates in the list correct a stay, and a later list without them keeps its 
 test('holiday, cancelled, incomplete and future blocks never lower a rate', async () => {
   const u = await createUniversity(server, { A: { students: ['a'], slots: [{ day: 'Friday', block: 1 }] } });
   await hold(u, '2027-03-12', ['a']);
-  const alert = { id: crypto.randomUUID(), category: 'cancellation', title: 'Off', body: 'No class' };
-  ok(
-    await u.teacher.post('/alerts', {
-      ...alert,
-      sectionIds: [u.id('A')],
-      blockId: (await u.enter('2027-03-19')).id,
-    }),
-  );
+  await u.cancel(await u.enter('2027-03-19'));
   ok(await u.mark(await u.enter('2027-04-02'), { a: 'absent' }));
   await server.moveTo('2027-04-05T15:00:00Z');
   const { rate, blocks } = await attendance(u);
