@@ -15,5 +15,5 @@ CREATE TABLE news (
   version integer NOT NULL DEFAULT 0,
   leased_until timestamptz
 );
-CREATE INDEX ON news (published_at, id) WHERE validated;
+CREATE INDEX ON news (published_at, id);
 CREATE INDEX ON news (due_at) WHERE due_at IS NOT NULL;

@@ -23,8 +23,6 @@ interface Resource<Input, Stored, Row, Data> {
   /** The columns to write. It may refuse. */
   toData(input: Input): Data;
   toRecord(row: NoInfer<Row>): Stored;
-  /** Runs after each create, update and delete, before the reply. */
-  afterWrite?(): unknown;
 }
 
 function refuseKnownFailure(error: unknown): never {
@@ -33,16 +31,13 @@ function refuseKnownFailure(error: unknown): never {
   throw code === 'P2025' ? new Refusal('not_found') : error;
 }
 
+const write = <Result>(change: PromiseLike<Result>) => change.then((row) => row, refuseKnownFailure);
+
 /** Answers the five back-office routes of one kind of record. */
 export function resourceEndpoints<Input, Stored, Row, Data = never>(
   routes: ReturnType<typeof resourceRoutes<z.ZodType<Input>, z.ZodType<Stored>>>,
-  { model, list, toData, toRecord, afterWrite }: Resource<NoInfer<Input>, NoInfer<Stored>, Row, Data>,
+  { model, list, toData, toRecord }: Resource<NoInfer<Input>, NoInfer<Stored>, Row, Data>,
 ): Endpoint[] {
-  async function write<Result>(change: PromiseLike<Result>) {
-    const result = await change.then(undefined, refuseKnownFailure);
-    await afterWrite?.();
-    return result;
-  }
   return [
     handle(routes.list, async () => (await list()).map((row) => toRecord(row))),
     handle(routes.create, async ({ body }) => toRecord(await write(model.create({ data: toData(body) })))),

@@ -1,3 +1,26 @@
+import { mapRoutes, poiResource, PoiType } from '@university-staff/core/map';
+import type { PointOfInterest } from '../../generated/prisma/client';
 import type { Feature } from '../../platform/context';
+import { handle } from '../../platform/http/endpoint';
+import { inSpanishOrder } from '../../platform/spanishOrder';
+import { resourceEndpoints } from '../admin/resource';
 
-export const map: Feature = () => ({ endpoints: [] });
+const toRecord = (poi: PointOfInterest) => ({ ...poi, type: PoiType.parse(poi.type) });
+
+export const map: Feature = ({ db: { prisma } }) => {
+  async function list() {
+    const pois = await prisma.pointOfInterest.findMany();
+    return pois.sort((a, b) => inSpanishOrder(a.campus, b.campus) || inSpanishOrder(a.name, b.name));
+  }
+  return {
+    endpoints: [
+      handle(mapRoutes.pois, async () => (await list()).map(toRecord)),
+      ...resourceEndpoints(poiResource, {
+        model: prisma.pointOfInterest,
+        list,
+        toData: (poi) => poi,
+        toRecord,
+      }),
+    ],
+  };
+};

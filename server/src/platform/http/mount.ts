@@ -10,9 +10,9 @@ const readJson = express.json({ limit: '1mb' });
 // A roster shrinks to a tenth, which matters on a hall's Wi-Fi.
 const compress = compression({ level: 1, threshold: '4kb' });
 
-function parse(schema: z.ZodType | undefined, value: unknown) {
-  const result = schema?.safeParse(value);
-  if (!result || result.success) return result?.data;
+export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown) {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
   const problems = result.error.issues
     .slice(0, 5)
     .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message));
@@ -25,9 +25,9 @@ function answer({ route, handler }: Endpoint, guards: Guards): RequestHandler {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
     const caller = await guard(token);
     const input = {
-      params: parse(route.params, request.params),
-      query: route.query && parse(route.query, parseQuery(request.url.replace(/^[^?]*\??/, ''))),
-      body: parse(route.body, request.body),
+      params: route.params && parseInput(route.params, request.params),
+      query: route.query && parseInput(route.query, parseQuery(request.url.replace(/^[^?]*\??/, ''))),
+      body: route.body && parseInput(route.body, request.body),
       request,
       response,
     };

@@ -1,0 +1,1 @@
+export const inSpanishOrder = new Intl.Collator('es').compare;
