@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type Block, isInWindow } from '@university-staff/core/attendance';
 import { useTranslation } from 'react-i18next';
+import { RefusedMarks } from '@/features/attendance';
 import { BlockRow } from '@/features/courses/BlockRow';
 import { findCourse } from '@/features/courses/course';
 import { IncompleteBlocks } from '@/features/courses/IncompleteBlocks';
@@ -17,6 +18,7 @@ export function TeacherHome() {
   useRefreshOnReturn(blocks);
   return (
     <>
+      <RefusedMarks />
       <QueryView query={blocks}>{(term) => <TeachingDay blocks={term} />}</QueryView>
       <QuickAccess />
     </>

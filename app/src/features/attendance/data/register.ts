@@ -43,9 +43,9 @@ export interface Register {
   counts: Counts;
 }
 
-/** Replies carry no change ids, so an undo knows its mark by the time, which the server may only have lowered. */
+/** Replies carry no change ids, so an undo knows its mark by its time. */
 function withChangeId(record: MarkRecord | undefined, undone: QueuedMark['undoes']) {
-  const isUndone = undone && record?.manualAt && !record.manualChangeId && record.manualAt <= undone.markedAt;
+  const isUndone = undone && record?.manualAt === undone.markedAt;
   return isUndone ? { ...record, manualChangeId: undone.id } : record;
 }
 
