@@ -9,11 +9,7 @@ import { fromRoot, STATE_FOLDER } from './tools.mjs';
 const STILL_WORKING = 20_000;
 
 export const SERVER = [server];
-export const EVERYTHING = [
-  server,
-  webApp,
-  ...(existsSync(fromRoot('console/index.html')) ? [backOffice] : []),
-];
+export const EVERYTHING = [server, webApp, backOffice];
 
 // Progress goes to standard error, which leaves standard output to the command that follows.
 async function withProgress(title, work) {
