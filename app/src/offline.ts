@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import * as alerts from '@/features/alerts';
 import * as attendance from '@/features/attendance';
 import * as courses from '@/features/courses';
 import * as events from '@/features/events';
@@ -15,7 +14,7 @@ import { onResume } from '@/platform/connection';
 import { useSession } from '@/platform/session';
 
 const everyonesFeatures = [idCard, news, links, map, menu, outreach, events];
-const teachingFeatures = [courses, attendance, timetable, logbook, alerts];
+const teachingFeatures = [courses, attendance, timetable, logbook];
 
 export const queueSenders = [attendance.queueSender, logbook.queueSender];
 

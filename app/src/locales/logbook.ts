@@ -1,3 +1,40 @@
 import { wording } from './wording';
 
-export const logbook = wording({}, {});
+export const logbook = wording(
+  {
+    title: 'Logbook entry',
+    topic: 'Topic',
+    activities: 'Activities',
+    note: 'Note',
+    optionalNote: 'Note (optional)',
+    save: 'Save',
+    edit: 'Edit',
+    saved: 'Entry saved',
+    notSaved: 'This device could not save the entry. Free some space and try again.',
+    state: { pending: 'Pending', synced: 'Synced', failed: 'Failed' },
+    waiting: 'It will reach the portal by itself.',
+    reference: 'Portal reference {{reference}}',
+    locked: 'Only its author can edit an entry, until 7 days after it synced.',
+    empty: 'No logbook entries yet',
+    emptyHint: 'Open a block and choose “Add logbook entry”.',
+    ofBlock: 'Entries of this block',
+  },
+  {
+    title: 'Libro de clases',
+    topic: 'Tema',
+    activities: 'Actividades',
+    note: 'Nota',
+    optionalNote: 'Nota (opcional)',
+    save: 'Guardar',
+    edit: 'Editar',
+    saved: 'Registro guardado',
+    notSaved: 'Este dispositivo no pudo guardar el registro. Libera espacio e inténtalo de nuevo.',
+    state: { pending: 'Pendiente', synced: 'Sincronizado', failed: 'Rechazado' },
+    waiting: 'Se enviará al portal automáticamente.',
+    reference: 'Referencia del portal {{reference}}',
+    locked: 'Solo quien lo escribió puede editarlo, hasta 7 días después de sincronizarse.',
+    empty: 'Aún no hay registros',
+    emptyHint: 'Abre un bloque para agregar su registro.',
+    ofBlock: 'Registros de este bloque',
+  },
+);

@@ -8,6 +8,7 @@ export * from './Chips';
 export * from './ConfirmSheet';
 export * from './DemoMark';
 export * from './DateBox';
+export * from './DiscardGuard';
 export * from './Empty';
 export * from './Fact';
 export * from './Header';

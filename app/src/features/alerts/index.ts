@@ -1,2 +1,1 @@
-export const NotifyScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { NotifyScreen } from './NotifyScreen';

@@ -1,2 +1,2 @@
-export const TimetableScreen = () => null;
-export const prefetch = (): Promise<unknown> => Promise.resolve();
+export { prefetch } from './queries';
+export { TimetableScreen } from './TimetableScreen';

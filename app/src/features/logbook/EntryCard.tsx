@@ -1,0 +1,91 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { canEditEntry } from '@university-staff/core/logbook';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '@/platform/clock';
+import { useFormat } from '@/platform/format';
+import { useStaff } from '@/platform/session';
+import { capitalize, dotted } from '@/platform/text';
+import { Badge, Button, Card, ConfirmSheet, Icon, Row, Stack, Text, Touchable } from '@/ui';
+import { logbookQueue, type ShownEntry } from './entries';
+
+const stateLooks = {
+  pending: { tone: 'neutral', icon: 'time-outline' },
+  synced: { tone: 'success', icon: 'checkmark' },
+  failed: { tone: 'danger', icon: 'alert-circle' },
+} as const;
+
+export function EntryCard({ entry }: { entry: ShownEntry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const canEdit = canEditEntry(entry, useStaff().id, useNow());
+  const [isOpen, setIsOpen] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const { id, block, syncState } = entry;
+  const explanations = {
+    pending: t('logbook.waiting'),
+    synced: t('logbook.reference', { reference: entry.portalRef }),
+    failed: entry.syncError,
+  };
+  const edit = () =>
+    navigation.dispatch(StackActions.push('LogbookEditor', { blockId: block.id, entryId: id }));
+  return (
+    <Card>
+      <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
+        <Stack gap="xs">
+          <Row>
+            <Stack grow>
+              <Text variant="meta">{dotted(capitalize(format.day(block.date)), block.start)}</Text>
+            </Stack>
+            <Badge label={t(`logbook.state.${syncState}`)} {...stateLooks[syncState]} />
+            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
+          </Row>
+          <Text variant="row" numberOfLines={isOpen ? undefined : 2}>
+            {entry.topic}
+          </Text>
+          <Text variant="meta" color={syncState === 'failed' ? 'danger' : 'muted'}>
+            {explanations[syncState]}
+          </Text>
+        </Stack>
+      </Touchable>
+      {isOpen && (
+        <Stack gap="md">
+          {(['activities', 'note'] as const)
+            .filter((field) => entry[field])
+            .map((field) => (
+              <Stack key={field}>
+                <Text variant="label">{t(`logbook.${field}`)}</Text>
+                <Text selectable>{entry[field]}</Text>
+              </Stack>
+            ))}
+          <Text variant="meta">{dotted(entry.authorName, format.moment(entry.updatedAt))}</Text>
+          {canEdit ? (
+            <Button variant="light" icon="create-outline" label={t('logbook.edit')} onPress={edit} />
+          ) : (
+            <Text variant="meta">{t('logbook.locked')}</Text>
+          )}
+          {entry.isRefused && (
+            <Button
+              variant="light"
+              icon="trash-outline"
+              label={t('common.discard')}
+              onPress={() => setIsDiscarding(true)}
+            />
+          )}
+          <ConfirmSheet
+            destructive
+            visible={isDiscarding}
+            title={t('common.discardQuestion')}
+            confirmLabel={t('common.discard')}
+            onClose={() => setIsDiscarding(false)}
+            onConfirm={() => {
+              setIsDiscarding(false);
+              void logbookQueue.dismiss([id]);
+            }}
+          />
+        </Stack>
+      )}
+    </Card>
+  );
+}
