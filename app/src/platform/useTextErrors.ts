@@ -6,7 +6,7 @@ export function useTextErrors(error: ZodError | undefined, wasSubmitted: boolean
   const { t } = useTranslation();
   return (field: string) => {
     const issue = error?.issues.find(({ path }) => path[0] === field);
-    if (issue?.code === 'too_big') return t('common.tooLong', { limit: issue.maximum });
+    if (issue?.code === 'too_big') return t('common.tooLong', { limit: Number(issue.maximum) });
     if (!issue || !wasSubmitted) return undefined;
     return t(issue.code === 'too_small' ? 'common.required' : 'common.refusal.invalid');
   };

@@ -25,7 +25,7 @@ export function EntryCard({ entry }: { entry: ShownEntry }) {
   const { id, block, syncState } = entry;
   const explanations = {
     pending: t('logbook.waiting'),
-    synced: t('logbook.reference', { reference: entry.portalRef }),
+    synced: t('logbook.reference', { reference: entry.portalRef ?? '' }),
     failed: entry.syncError,
   };
   const edit = () =>
