@@ -6,6 +6,9 @@ import { importCommand } from './commands/import';
 import { serveCommand } from './commands/serve';
 import { SetupError } from './platform/errors';
 
+// The migration library's loader would otherwise make a cache folder inside node_modules.
+process.env.JITI_FS_CACHE = 'false';
+
 program.name('university-staff').description('The server of the University Staff app');
 for (const command of [demoCommand, serveCommand, importCommand, adminCommand]) program.addCommand(command);
 
