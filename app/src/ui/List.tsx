@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Rows } from './Rows';
 import { space } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -19,7 +20,7 @@ export function List<Item>({ header, empty, onRefresh, ...list }: Props<Item>) {
   const pull = usePullToRefresh(onRefresh);
   return (
     <View style={styles.frame}>
-      <FlashList
+      <Rows
         keyboardShouldPersistTaps="handled"
         // FlashList would hold the old first row in place when a filter or a new row changes the top.
         maintainVisibleContentPosition={{ disabled: true }}

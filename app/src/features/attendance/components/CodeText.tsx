@@ -22,7 +22,7 @@ export function CodeText({ code, width }: { code: string; width: number }) {
             color="onHero"
             centered
             allowFontScaling={false}
-            style={{ width: cell, fontSize: cell, lineHeight: cell * 1.2 }}
+            style={{ width: cell, fontSize: cell * 0.95, lineHeight: cell * 1.2 }}
           >
             {character}
           </Text>

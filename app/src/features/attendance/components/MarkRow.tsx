@@ -40,7 +40,7 @@ export const MarkRow = memo(function MarkRow({ student, disabled, onInspect }: P
   const { t } = useTranslation();
   const { studentId, name } = student;
   const currentRegister = useCurrentRegister();
-  const { status, detail, sharedDevice } = useRegister(
+  const { status, label, note, sharedDevice } = useRegister(
     useShallow(({ marks, waiting }) => {
       const mark = marks.get(studentId);
       const note = waiting.has(studentId)
@@ -48,7 +48,8 @@ export const MarkRow = memo(function MarkRow({ student, disabled, onInspect }: P
         : mark?.source === 'code' && markTime(mark);
       return {
         status: mark?.status,
-        detail: dotted(markLabel(t, mark), note),
+        label: markLabel(t, mark),
+        note,
         sharedDevice: mark?.sharedDevice,
       };
     }),
@@ -63,7 +64,8 @@ export const MarkRow = memo(function MarkRow({ student, disabled, onInspect }: P
         <Touchable
           aria-label={dotted(
             name,
-            detail,
+            label,
+            note,
             sharedDevice && t('attendance.sharedDevice'),
             t('attendance.history.open'),
           )}
@@ -73,7 +75,7 @@ export const MarkRow = memo(function MarkRow({ student, disabled, onInspect }: P
           {!isNarrow && title}
           {/* A line that wrapped after a tap would move the next row from under the thumb. */}
           <Text variant="meta" numberOfLines={isNarrow ? 2 : 1}>
-            {detail}
+            {isNarrow ? [label, note].filter(Boolean).join('\n') : dotted(label, note)}
           </Text>
           {sharedDevice && <SharedDeviceFlag />}
         </Touchable>

@@ -1,0 +1,1 @@
+export { FlashList as Rows } from '@shopify/flash-list';
