@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+import { expect, signIn, START, test } from './support';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const topic = (page: Page) => page.getByRole('textbox', { name: 'Topic' });
+const card = (page: Page) => button(page, /Separable equations/);
+
+async function openEditor(page: Page) {
+  await page.getByRole('tab', { name: 'Timetable' }).click();
+  await button(page, /MAT235.*Wednesday 14 April/).click();
+  await button(page, 'Add logbook entry').click();
+}
+
+async function saveAndShowLogbook(page: Page) {
+  await topic(page).fill('Separable equations');
+  await page.getByRole('textbox', { name: 'Activities' }).fill('Worked examples');
+  await button(page, 'Save').click();
+  await expect(topic(page)).toBeHidden();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Courses' }).click();
+  await button(page, /Ecuaciones Diferenciales/)
+    .first()
+    .click();
+  await page.getByRole('tab', { name: 'Logbook' }).click();
+}
+
+test.beforeEach(async ({ page }) => {
+  const fetchedAhead = page.waitForResponse(/\/attendance$/);
+  await signIn(page);
+  await fetchedAhead;
+  await openEditor(page);
+});
+
+test('check 8: an entry saved offline is pending, then synced with a reference', async ({
+  page,
+  setOffline,
+}) => {
+  await setOffline(true);
+  await saveAndShowLogbook(page);
+  await expect(card(page)).toContainText('Pending');
+  await setOffline(false);
+  await expect(card(page)).toContainText(/Synced.*Portal reference LC-/);
+});
+
+test("a rejected entry shows the portal's reason, and syncs after an edit", async ({ page, demo }) => {
+  await demo.anonymous.put('/demo/behaviour/portal', { behaviour: 'rejecting' });
+  await saveAndShowLogbook(page);
+  await expect(card(page)).toContainText(/Failed.*está cerrado/);
+  await demo.anonymous.put('/demo/behaviour/portal', { behaviour: 'working' });
+  await card(page).click();
+  await button(page, 'Edit').click();
+  await expect(page.getByRole('textbox', { name: 'Activities' })).toHaveValue('Worked examples');
+  await topic(page).fill('Separable equations II');
+  await button(page, 'Save').click();
+  await expect(card(page)).toContainText(/Synced.*equations II/);
+});
+
+test('an edit that arrives after the 7 days is refused and keeps its text', async ({
+  page,
+  demo,
+  setOffline,
+  allowError,
+}) => {
+  allowError(/409/);
+  await saveAndShowLogbook(page);
+  await expect(card(page)).toContainText('Synced');
+  await card(page).click();
+  await setOffline(true);
+  await button(page, 'Edit').click();
+  await topic(page).fill('Separable equations, late');
+  await button(page, 'Save').click();
+  await demo.moveClock(Date.parse(START) + 8 * 86_400_000);
+  await setOffline(false);
+  await expect(card(page)).toContainText(/Failed.*equations, late/);
+  await expect(button(page, 'Edit')).toBeHidden();
+  await button(page, 'Discard').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await expect(card(page)).toContainText('Synced');
+});
+
+test('the editor holds its limits, and asks before it drops text', async ({ page }) => {
+  await button(page, 'Save').click();
+  await expect(page.getByText('This field is required')).toBeVisible();
+  await topic(page).fill('x'.repeat(201));
+  await expect(page.getByText('Use at most 200 characters')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Keep writing').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(topic(page)).toHaveValue('x'.repeat(201));
+  await page.evaluate(() => history.back());
+  await button(page, 'Discard').click();
+  await expect(topic(page)).toBeHidden();
+  await expect(button(page, 'Add logbook entry')).toBeVisible();
+});
