@@ -99,7 +99,7 @@ export const common = wording(
     tooLong: 'Usa como máximo {{limit}} caracteres',
     percent: '{{value}}%',
     students_one: '{{count}} estudiante',
-    students_other: '{{count}} estudiantes',
+    students_other: '{{count}}\u00a0estudiantes',
     role: { academic: 'Personal académico', official: 'Personal administrativo' },
     blockState: {
       scheduled: 'Programado',

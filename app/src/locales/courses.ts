@@ -91,7 +91,7 @@ export const courses = wording(
     noMoreClasses: 'No quedan clases',
     rate: '{{percent}} de asistencia',
     noRate: 'Aún sin asistencia',
-    presentOf: '{{present}} de {{roster}} presentes',
+    presentOf: '{{present}}\u00a0de\u00a0{{roster}} presentes',
     incomplete: {
       mark_one: '{{count}} incompleto',
       mark_other: '{{count}} incompletos',

@@ -1,0 +1,30 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+/** Runs the real demo server from source, five minutes into a class of the sample's merged course. */
+export async function startDemo() {
+  const data = mkdtempSync(join(tmpdir(), 'university-staff-app-'));
+  const flags = ['--port', '0', '--api-only', '--data', data, '--at', '2027-04-14T09:55:00-04:00'];
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', 'demo', ...flags], {
+    cwd: join(__dirname, '../../..'),
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const url = await new Promise((resolve, reject) => {
+    child.stdout.on('data', (text) =>
+      String(text)
+        .match(/http:\/\/127\.0\.0\.1:\d+/)
+        ?.forEach(resolve),
+    );
+    exited.then(() => reject(new Error('The demo did not start')));
+  });
+  async function stop() {
+    child.kill('SIGKILL');
+    await exited;
+    rmSync(data, { recursive: true, force: true });
+  }
+  return { url, stop };
+}
