@@ -1,4 +1,4 @@
-import { pino, type LevelWithSilent } from 'pino';
+import { destination, pino, type LevelWithSilent } from 'pino';
 
 /** Drivers attach a failed statement's values to their errors, so only these fields are logged. */
 function describeError(error: unknown) {
@@ -7,4 +7,6 @@ function describeError(error: unknown) {
   return { name, message, stack, code: 'code' in error ? error.code : undefined };
 }
 
-export const createLog = (level: LevelWithSilent) => pino({ level, serializers: { err: describeError } });
+// Synchronous, since flushing at exit would hang once whatever reads the output has gone.
+export const createLog = (level: LevelWithSilent) =>
+  pino({ level, serializers: { err: describeError } }, destination({ sync: true }));
