@@ -1,5 +1,6 @@
 import type { EnrolledStudent, Enrolment } from '@university-staff/core/attendance';
 import type { Sql } from '../../platform/database/types';
+import { inSpanishOrder } from '../../platform/spanishOrder';
 
 const NAME = `family_names || ', ' || given_names`;
 
@@ -36,9 +37,7 @@ export async function addMarkedStudents(sql: Sql, students: Students, markedIds:
   for (const row of rows) students.set(row.studentId, { ...row, enrolments: [] });
 }
 
-const spanish = new Intl.Collator('es');
-
 export const inNameOrder = (students: Students) =>
   [...students.values()].sort(
-    (a, b) => spanish.compare(a.name, b.name) || (a.studentId < b.studentId ? -1 : 1),
+    (a, b) => inSpanishOrder(a.name, b.name) || (a.studentId < b.studentId ? -1 : 1),
   );
