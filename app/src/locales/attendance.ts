@@ -175,7 +175,7 @@ export const attendance = wording(
       sent: 'Con conexión · nada por enviar',
     },
     bulk: {
-      remaining_one: 'Marcar presente a quien falta',
+      remaining_one: 'Marcar {{count}} restante presente',
       remaining_other: 'Marcar {{count}} restantes presentes',
       copy: 'Copiar del bloque anterior',
       nothingToCopy: 'Quienes asistieron al bloque anterior ya tienen marca',

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { sectionLabel } from '@/features/courses/course';
 import { useCourse } from '@/features/courses/queries';
 import { searchFor } from '@/platform/text';
-import { Chips, Empty, List, SearchField } from '@/ui';
+import { Chips, List, SearchField } from '@/ui';
 import type { Student } from '../data/register';
 import { useBlock, useRegister } from '../data/registerStore';
 import { EVERY_SECTION, type ManualTools } from '../useManualTools';
 import { ConnectionNotice } from './ConnectionNotice';
 import { CopyPrevious } from './CopyPrevious';
 import { CountBadges } from './CountBadges';
+import { EmptyRoster } from './EmptyRoster';
 import { HistorySheet } from './HistorySheet';
 import { MarkRow } from './MarkRow';
 import { RefusedMarks } from './RefusedMarks';
@@ -57,13 +58,7 @@ export function ManualMode({ tools }: { tools: ManualTools }) {
         keyExtractor={keyOf}
         renderItem={({ item }) => <MarkRow student={item} disabled={!canMark} onInspect={setInspected} />}
         header={header}
-        empty={
-          <Empty
-            icon="people-outline"
-            title={t(`attendance.empty.${empty}`)}
-            message={t(`attendance.empty.${empty}Hint`)}
-          />
-        }
+        empty={<EmptyRoster cause={empty} />}
       />
       {inspected && <HistorySheet student={inspected} onClose={() => setInspected(null)} />}
     </>
