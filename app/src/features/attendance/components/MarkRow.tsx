@@ -40,20 +40,12 @@ export const MarkRow = memo(function MarkRow({ student, disabled, onInspect }: P
   const { t } = useTranslation();
   const { studentId, name } = student;
   const currentRegister = useCurrentRegister();
-  const { status, label, note, sharedDevice } = useRegister(
-    useShallow(({ marks, waiting }) => {
-      const mark = marks.get(studentId);
-      const note = waiting.has(studentId)
-        ? t('attendance.waiting')
-        : mark?.source === 'code' && markTime(mark);
-      return {
-        status: mark?.status,
-        label: markLabel(t, mark),
-        note,
-        sharedDevice: mark?.sharedDevice,
-      };
-    }),
-  );
+  // Every row's selectors run on every tap, so they only look up; the wording waits for a redraw.
+  const mark = useRegister(useShallow(({ marks }) => marks.get(studentId)));
+  const isWaiting = useRegister(({ waiting }) => waiting.has(studentId));
+  const { status, sharedDevice } = mark ?? {};
+  const label = markLabel(t, mark);
+  const note = isWaiting ? t('attendance.waiting') : mark?.source === 'code' && markTime(mark);
   const isNarrow = useIsNarrow();
   const title = <Text variant="strong">{name}</Text>;
 
