@@ -33,7 +33,8 @@ export const newsRoutes = {
     access: 'staff',
     summary: "Validated news and the caller's attendance alerts, newest first",
     query: z.object({
-      before: Instant.optional(),
+      before: Instant.optional().describe("The previous page's last `publishedAt`"),
+      beforeId: Id.optional().describe("That item's id, so that others of the same instant are not skipped"),
       limit: z.coerce.number<number>().int().min(1).max(1000).default(200),
     }),
     reply: z.array(NewsItem),

@@ -37,17 +37,31 @@ async function attendanceAlerts({ db, clock, settings }: Context, staffId: strin
   });
 }
 
-export async function readFeed(context: Context, staff: Staff, page: { before?: string; limit: number }) {
-  const { before, limit } = page;
+interface Page {
+  before?: string;
+  beforeId?: string;
+  limit: number;
+}
+
+type Position = Pick<NewsItem, 'publishedAt' | 'id'>;
+
+const isOlder = (a: Position, b: Position) =>
+  a.publishedAt === b.publishedAt ? a.id < b.id : a.publishedAt < b.publishedAt;
+
+export async function readFeed(context: Context, staff: Staff, { before, beforeId = '', limit }: Page) {
+  const older = before && {
+    OR: [{ publishedAt: { lt: before } }, { publishedAt: before, id: { lt: beforeId } }],
+  };
   const [news, alerts] = await Promise.all([
     context.db.prisma.news.findMany({
-      where: { validated: true, publishedAt: { lt: before } },
+      where: { validated: true, ...older },
       orderBy: [{ publishedAt: 'desc' }, { id: 'desc' }],
       take: limit,
     }),
     staff.role === 'academic' ? attendanceAlerts(context, staff.id) : [],
   ]);
-  return [...alerts.filter(({ publishedAt }) => !before || publishedAt < before), ...news.map(toNewsItem)]
-    .sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt))
+  return [...alerts, ...news.map(toNewsItem)]
+    .filter((item) => !before || isOlder(item, { publishedAt: before, id: beforeId }))
+    .sort((a, b) => (isOlder(a, b) ? 1 : -1))
     .slice(0, limit);
 }
