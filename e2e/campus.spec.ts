@@ -4,9 +4,6 @@ import { openSection, signInAndStore } from './support/campus';
 const THIS_WEEK = '2027-04-12';
 const SOON = '2027-04-14T12:30:00-04:00';
 
-// The server answers 404 for a menu that is not published, which the browser logs.
-test.beforeEach(({ allowError }) => allowError(/404.*\/menus\?/));
-
 /** One record of each kind, with `name` wherever the screens show text. It sorts before the sample's. */
 async function publish(demo: Demo, name: string) {
   const admin = await demo.asAdmin();
