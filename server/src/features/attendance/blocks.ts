@@ -19,6 +19,12 @@ export interface StoredBlock extends Omit<Block, 'sectionId' | 'state' | 'counts
   codeExpiresAt: string | null;
 }
 
+/** A block as one caller reaches it. After sections part, their shared past belongs to more than one course. */
+export interface OwnBlock extends StoredBlock {
+  /** The first of its sections that the caller can open. */
+  sectionId: string;
+}
+
 export const BLOCK_COLUMNS = `id, section_ids AS "sectionIds", date, block_no AS "blockNo",
   start_time AS "start", end_time AS "end", starts_at AS "startsAt", ends_at AS "endsAt", room, state,
   revision, code, code_issued_at AS "codeIssuedAt", code_expires_at AS "codeExpiresAt"`;
@@ -27,17 +33,20 @@ export const BLOCK_COLUMNS = `id, section_ids AS "sectionIds", date, block_no AS
 export const sectionsOfTeacher = (parameter: string) =>
   `ARRAY(SELECT section_id FROM course_teaching WHERE staff_id = ${parameter})`;
 
+/** The first of a block's sections that is in an SQL array, or NULL. */
+export const firstSectionIn = (sections: string) =>
+  `(SELECT own FROM unnest(section_ids) AS own WHERE own = ANY(${sections}) LIMIT 1)`;
+
 const FIND = {
   name: 'find_block',
-  text: `SELECT ${BLOCK_COLUMNS}, section_ids && ${sectionsOfTeacher('$2')} AS "isOwn" FROM blocks WHERE id = $1`,
+  text: `SELECT ${BLOCK_COLUMNS}, ${firstSectionIn(sectionsOfTeacher('$2'))} AS "sectionId" FROM blocks WHERE id = $1`,
 };
 const LOCK = { name: 'lock_block', text: `${FIND.text} FOR NO KEY UPDATE` };
 
 const readWith = (statement: typeof FIND) => async (sql: Sql, blockId: string, staffId: string) => {
-  const [row] = await sql<StoredBlock & { isOwn: boolean }>(statement, [blockId, staffId]);
-  if (!row) throw new Refusal('not_found');
-  const { isOwn, ...block } = row;
-  if (!isOwn) throw new Refusal('forbidden');
+  const [block] = await sql<OwnBlock>(statement, [blockId, staffId]);
+  if (!block) throw new Refusal('not_found');
+  if (!block.sectionId) throw new Refusal('forbidden');
   return block;
 };
 
@@ -62,9 +71,8 @@ export function liveCodeOf(block: StoredBlock, now: number): AttendanceCode | nu
 export const revisionOf = (block: StoredBlock, now: number) =>
   `${block.revision}.${blockStateAt(block, now)}${liveCodeOf(block, now) ? '-code' : ''}`;
 
-export function toBlock(block: StoredBlock, counts: Counts, now: number): Block {
-  const { id, sectionIds, date, blockNo, start, end, startsAt, endsAt, room } = block;
-  const [sectionId = ''] = sectionIds;
+export function toBlock(block: OwnBlock, counts: Counts, now: number): Block {
+  const { id, sectionId, sectionIds, date, blockNo, start, end, startsAt, endsAt, room } = block;
   const state = blockStateAt(block, now);
   return { id, sectionId, sectionIds, date, blockNo, start, end, startsAt, endsAt, room, state, counts };
 }
@@ -81,8 +89,13 @@ const UPDATE = {
 export type BlockChange = Partial<Pick<StoredBlock, 'state' | keyof typeof NO_CODE>>;
 
 /** Stores a change to a locked block or its marks under a new revision, which wakes live rosters. */
-export async function reviseBlock(sql: Sql, block: StoredBlock, change: BlockChange, now: number) {
-  const next: StoredBlock = { ...block, ...change, revision: block.revision + 1 };
+export async function reviseBlock<Locked extends StoredBlock>(
+  sql: Sql,
+  block: Locked,
+  change: BlockChange,
+  now: number,
+) {
+  const next: Locked = { ...block, ...change, revision: block.revision + 1 };
   const { id, revision, state, code, codeIssuedAt, codeExpiresAt } = next;
   await sql(UPDATE, [
     id,

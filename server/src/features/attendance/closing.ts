@@ -2,7 +2,7 @@ import { automaticAbsence, isOnRoster } from '@university-staff/core/attendance'
 import { toInstant } from '@university-staff/core/calendar';
 import type { Sql } from '../../platform/database/types';
 import { Refusal } from '../../platform/errors';
-import { NO_CODE, requireAllowed, reviseBlock, type StoredBlock } from './blocks';
+import { NO_CODE, requireAllowed, reviseBlock, type OwnBlock, type StoredBlock } from './blocks';
 import { readRegister, toDetail, type Register } from './detail';
 import { automaticChange, writeMarks, type StoredMark } from './markStore';
 
@@ -11,7 +11,7 @@ type Consequence = (block: StoredBlock, register: Register, at: string) => Store
 
 const transition =
   (action: 'close' | 'reopen', state: 'closed' | 'open', consequence: Consequence) =>
-  async (sql: Sql, block: StoredBlock, authorId: string, now: number) => {
+  async (sql: Sql, block: OwnBlock, authorId: string, now: number) => {
     requireAllowed(action, block, now);
     const register = await readRegister(sql, block);
     if (block.state === state) return toDetail(block, register, now);

@@ -1,6 +1,6 @@
 import { countMarks, rosterOf, type BlockDetail } from '@university-staff/core/attendance';
 import type { Sql } from '../../platform/database/types';
-import { liveCodeOf, revisionOf, toBlock, type StoredBlock } from './blocks';
+import { liveCodeOf, revisionOf, toBlock, type OwnBlock, type StoredBlock } from './blocks';
 import { readMarks, standingMark, type StoredMark } from './markStore';
 import { addMarkedStudents, inNameOrder, studentsOf, type Students } from './students';
 
@@ -17,7 +17,7 @@ export async function readRegister(sql: Sql, block: StoredBlock): Promise<Regist
   return { students, marks };
 }
 
-export function toDetail(block: StoredBlock, { students, marks }: Register, now: number): BlockDetail {
+export function toDetail(block: OwnBlock, { students, marks }: Register, now: number): BlockDetail {
   const roster = rosterOf(block, inNameOrder(students), (studentId) => standingMark(marks.get(studentId)));
   return {
     ...toBlock(block, countMarks(roster), now),

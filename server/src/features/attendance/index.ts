@@ -3,7 +3,7 @@ import type { Feature } from '../../platform/context';
 import type { Sql } from '../../platform/database/types';
 import { Refusal } from '../../platform/errors';
 import { handle, handleBusy, type StaffCaller } from '../../platform/http/endpoint';
-import { findBlock, liveCodeOf, lockBlock, type StoredBlock } from './blocks';
+import { findBlock, liveCodeOf, lockBlock, type OwnBlock } from './blocks';
 import { createCheckIn } from './checkIn';
 import { closeBlock, reopenBlock } from './closing';
 import { readRegister, toDetail } from './detail';
@@ -18,7 +18,7 @@ import { createWatcher } from './watcher';
 export { findBlock, lockBlock, sectionsOfTeacher, type StoredBlock } from './blocks';
 export { cancelBlock } from './closing';
 export { blocksOfSections, incompleteBlocks, tallyBlocks } from './listing';
-export { addMarkedStudents, inNameOrder, studentsOf } from './students';
+export { addMarkedStudents, inNameOrder, studentsOf, type Students } from './students';
 
 type BlockCall = StaffCaller & { params: { id: string } };
 
@@ -29,12 +29,11 @@ export const attendance: Feature = (context) => {
   const untilChanged = createWatcher(context, pace);
 
   const find = ({ params, staff }: BlockCall) => findBlock(db.sql, params.id, staff.id);
-  const detail = async (block: StoredBlock) =>
-    toDetail(block, await readRegister(db.sql, block), clock.now());
+  const detail = async (block: OwnBlock) => toDetail(block, await readRegister(db.sql, block), clock.now());
   // The clock is read once the lock is held, so that changes are timed in the order in which they apply.
   const change = <Result>(
     { params, staff }: BlockCall,
-    work: (sql: Sql, block: StoredBlock, now: number) => Promise<Result>,
+    work: (sql: Sql, block: OwnBlock, now: number) => Promise<Result>,
   ) => db.transaction(async (sql) => work(sql, await lockBlock(sql, params.id, staff.id), clock.now()));
 
   return {

@@ -1,29 +1,32 @@
 import { blockStateAt, isOnRoster, MarkStatus, type Block } from '@university-staff/core/attendance';
 import { toInstant } from '@university-staff/core/calendar';
 import type { Sql } from '../../platform/database/types';
-import { BLOCK_COLUMNS, sectionsOfTeacher, toBlock, type StoredBlock } from './blocks';
+import { BLOCK_COLUMNS, firstSectionIn, sectionsOfTeacher, toBlock, type OwnBlock } from './blocks';
 import { studentsOf, type Students } from './students';
 
 const IN_TIME_ORDER = 'ORDER BY starts_at, section_ids, id';
 
 // `OFFSET 0` keeps the planner on the sections' index: by date it would read the whole university's day.
-const TEACHERS_BLOCKS = `(SELECT * FROM blocks WHERE section_ids && ${sectionsOfTeacher('$1')} OFFSET 0) AS blocks`;
+const TEACHERS_BLOCKS = `(SELECT *, ${firstSectionIn(sectionsOfTeacher('$1'))} AS "sectionId"
+  FROM blocks WHERE section_ids && ${sectionsOfTeacher('$1')} OFFSET 0) AS blocks`;
 
 export const blocksOfTeacher = (sql: Sql, staffId: string, from: string, to: string) =>
-  sql<StoredBlock>(
-    `SELECT ${BLOCK_COLUMNS} FROM ${TEACHERS_BLOCKS} WHERE date BETWEEN $2 AND $3 ${IN_TIME_ORDER}`,
+  sql<OwnBlock>(
+    `SELECT ${BLOCK_COLUMNS}, "sectionId" FROM ${TEACHERS_BLOCKS} WHERE date BETWEEN $2 AND $3 ${IN_TIME_ORDER}`,
     [staffId, from, to],
   );
 
 export const blocksOfSections = (sql: Sql, sectionIds: readonly string[]) =>
-  sql<StoredBlock>(`SELECT ${BLOCK_COLUMNS} FROM blocks WHERE section_ids && $1 ${IN_TIME_ORDER}`, [
-    sectionIds,
-  ]);
+  sql<OwnBlock>(
+    `SELECT ${BLOCK_COLUMNS}, ${firstSectionIn('$1')} AS "sectionId"
+     FROM blocks WHERE section_ids && $1 ${IN_TIME_ORDER}`,
+    [sectionIds],
+  );
 
 /** A teacher's incomplete blocks, oldest first, each with its course's name. */
 export async function incompleteBlocks(sql: Sql, staffId: string, now: number) {
-  const unclosed = await sql<StoredBlock & { courseName: string }>(
-    `SELECT ${BLOCK_COLUMNS}, (SELECT name FROM sections WHERE id = section_ids[1]) AS "courseName"
+  const unclosed = await sql<OwnBlock & { courseName: string }>(
+    `SELECT ${BLOCK_COLUMNS}, "sectionId", (SELECT name FROM sections WHERE id = "sectionId") AS "courseName"
      FROM ${TEACHERS_BLOCKS} WHERE state IN ('scheduled', 'open') AND ends_at <= $2 ${IN_TIME_ORDER}`,
     [staffId, toInstant(now)],
   );
@@ -48,7 +51,7 @@ export interface TalliedBlock {
 /** Blocks with their counts, and the students in them, in two statements however many blocks there are. */
 export async function tallyBlocks(
   sql: Sql,
-  stored: readonly StoredBlock[],
+  stored: readonly OwnBlock[],
   sectionIds: readonly string[],
   now: number,
 ) {
@@ -65,7 +68,7 @@ export async function tallyBlocks(
   return { students, blocks };
 }
 
-function rosterSize(block: StoredBlock, students: Students, { present, absent, justified }: MarkedStudents) {
+function rosterSize(block: OwnBlock, students: Students, { present, absent, justified }: MarkedStudents) {
   if (block.state === 'closed') return present.length + absent.length + justified.length;
   const roster = new Set([...present, ...absent, ...justified]);
   for (const student of students.values())

@@ -44,8 +44,26 @@ export interface Register {
 /** A row for each student and a column for each block. A heading names any state that keeps it out of the totals. */
 export function toRegister(course: Course, report: CourseAttendance, language: keyof typeof WORDS): Register {
   const words = WORDS[language];
-  const heading = ({ date, blockNo, state }: Block) =>
-    `${date} B${blockNo}${words.states[state] && ` (${words.states[state]})`}`;
+  const labelsOf = (sectionIds: string[]) =>
+    sectionIds
+      .filter((id) => course.sectionIds.includes(id))
+      .map((id) => course.labels[id])
+      .join(' + ');
+  // Labs, and sections before they merged, have blocks side by side.
+  const sharesPeriod = (block: Block) =>
+    report.blocks.some(
+      ({ id, date, blockNo }) => id !== block.id && date === block.date && blockNo === block.blockNo,
+    );
+  function heading(block: Block) {
+    const state = words.states[block.state];
+    const parts = [
+      block.date,
+      `B${block.blockNo}`,
+      sharesPeriod(block) && labelsOf(block.sectionIds),
+      state && `(${state})`,
+    ];
+    return parts.filter(Boolean).join(' ');
+  }
   const name = [words.title, ...Object.values(course.labels), course.term.id].join('_');
   return {
     fileName: name
@@ -57,7 +75,7 @@ export function toRegister(course: Course, report: CourseAttendance, language: k
     rows: report.students.map((student) => [
       student.studentId,
       student.name,
-      student.sectionIds.map((id) => course.labels[id]).join(' + '),
+      labelsOf(student.sectionIds),
       student.enrolled ? words.yes : words.no,
       student.present,
       student.absent,

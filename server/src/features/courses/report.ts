@@ -1,4 +1,4 @@
-import { coversDay, MarkStatus, sectionsOn } from '@university-staff/core/attendance';
+import { coversDay, MarkStatus, sectionsOn, type Enrolment } from '@university-staff/core/attendance';
 import {
   countsTowardsRate,
   courseRate,
@@ -9,11 +9,31 @@ import {
   type CourseAttendance,
 } from '@university-staff/core/courses';
 import type { Context } from '../../platform/context';
-import { addMarkedStudents, blocksOfSections, inNameOrder, tallyBlocks } from '../attendance';
+import {
+  addMarkedStudents,
+  blocksOfSections,
+  inNameOrder,
+  tallyBlocks,
+  type StoredBlock,
+  type Students,
+} from '../attendance';
 import { listDay, todayOf, type Course } from './sections';
 
 interface Tally extends Record<MarkStatus, number> {
   letters: string[];
+}
+
+/** Of a section that has parted, only the enrolments that reach a shared block still concern this course. */
+function keepWithinCourse(students: Students, course: Course, blocks: readonly StoredBlock[]) {
+  const concerns = (enrolment: Enrolment) =>
+    course.sectionIds.includes(enrolment.sectionId) ||
+    blocks.some(
+      ({ sectionIds, date }) => sectionIds.includes(enrolment.sectionId) && coversDay(enrolment, date),
+    );
+  for (const student of students.values()) {
+    student.enrolments = student.enrolments.filter(concerns);
+    if (student.enrolments.length === 0) students.delete(student.studentId);
+  }
 }
 
 /** The students of a course and of its blocks, which after sections part can hold another section's too. */
@@ -38,6 +58,7 @@ export async function readCourse({ db, clock }: Context, course: Course) {
       }
     }
   });
+  keepWithinCourse(students, course, stored);
   await addMarkedStudents(db.sql, students, tallies.keys());
   return {
     students: inNameOrder(students),
