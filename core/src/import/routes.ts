@@ -12,7 +12,8 @@ export const importRoutes = {
     access: 'registrar',
     summary: "Import a term's CSV files or workbook, all or nothing",
     upload: true,
-    query: z.object({ dryRun: Flag, allowRemovals: Flag }),
+    // Strict, since a misspelt dryRun would otherwise import for real.
+    query: z.strictObject({ dryRun: Flag, allowRemovals: Flag }),
     reply: ImportReport,
     refusals: ['import_invalid', 'confirm_removals'],
   }),

@@ -74,6 +74,22 @@ function reconcile(plan: Plan, meetings: readonly Meeting[], blocks: readonly St
   for (const { id } of spare) plan.removed.push(id);
 }
 
+/**
+ * Only a first schedule reaches into the past. It takes in the sections that have no past yet, and those whose
+ * past its own section already shares, so that a course's schedules can come in separate imports.
+ */
+function reachedInThePast(sectionIds: readonly string[], blocks: readonly StoredBlock[], moment: Moment) {
+  const sectionsIn = (some: readonly StoredBlock[]) => new Set(some.flatMap((block) => block.section_ids));
+  const withBlocks = sectionsIn(blocks);
+  const sharing = sectionsIn(
+    blocks.filter(
+      (block) =>
+        block.starts_at <= moment.now && block.section_ids.some((id) => moment.firstSchedules.has(id)),
+    ),
+  );
+  return sectionIds.filter((id) => !withBlocks.has(id) || sharing.has(id) || moment.firstSchedules.has(id));
+}
+
 /** What must change for a course's blocks to follow its schedules. No section is ever in two blocks of a period. */
 export function planCourse({ sectionIds, slots, blocks, days }: Course, moment: Moment): Plan {
   const slotsIn = new Map<Period, Slot[]>();
@@ -84,9 +100,7 @@ export function planCourse({ sectionIds, slots, blocks, days }: Course, moment: 
   const blocksIn = new Map<Period, StoredBlock[]>();
   for (const block of blocks) appendTo(blocksIn, moment.periodOf(block.date, block.block_no), block);
 
-  // Only a first schedule reaches into the past, and only for sections that have no past yet.
-  const withBlocks = new Set(blocks.flatMap((block) => block.section_ids));
-  const newcomers = sectionIds.filter((id) => !withBlocks.has(id));
+  const reached = reachedInThePast(sectionIds, blocks, moment);
 
   const plan: Plan = { added: [], changed: [], removed: [] };
   for (const period of new Set([...slotsIn.keys(), ...blocksIn.keys()])) {
@@ -97,7 +111,8 @@ export function planCourse({ sectionIds, slots, blocks, days }: Course, moment: 
         (slot) =>
           moment.firstSchedules.has(slot.section_id) && (slot.own_section_only || existing.length === 0),
       );
-      reconcile(plan, meetingsIn(period, newcomers, first), []);
+      const free = reached.filter((id) => !existing.some((block) => block.section_ids.includes(id)));
+      reconcile(plan, meetingsIn(period, free, first), []);
       continue;
     }
     const isFixed = (block: StoredBlock) => block.in_use || block.starts_at <= moment.now;

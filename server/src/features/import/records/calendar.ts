@@ -53,9 +53,9 @@ async function checkTerms(run: Run) {
 const startEnrolmentsEarlier = ({ sql }: Run, before: Term, after: Term) =>
   sql(
     `UPDATE enrolments SET from_date = $3 FROM sections
-     WHERE sections.id = section_id AND term_id = $1 AND from_date = $2 AND NOT EXISTS (
+     WHERE sections.id = section_id AND term_id = $1 AND from_date > $3 AND from_date <= $2 AND NOT EXISTS (
        SELECT FROM enrolments AS earlier WHERE earlier.section_id = enrolments.section_id
-         AND earlier.student_id = enrolments.student_id AND earlier.from_date < $2)`,
+         AND earlier.student_id = enrolments.student_id AND earlier.from_date < enrolments.from_date)`,
     [after.id, before.start_date, after.start_date],
   );
 

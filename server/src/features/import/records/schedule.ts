@@ -1,11 +1,12 @@
 import { dayAt } from '../../../platform/zone';
+import { keyFrom } from '../batches';
 import type { Slot } from '../blocks/timetable';
 import { isWeekly, WEEKDAY_NAMES } from '../files/dates';
 import type { Run } from '../run';
 import { reject, requireKnown } from './checks';
 import { saveLists } from './lists';
 import { findSections } from './sections';
-import { compare, count, type Table } from './tables';
+import { compare, count, givenOr, type Table } from './tables';
 
 export const SCHEDULE: Table<Slot> = {
   name: 'schedule_slots',
@@ -30,7 +31,13 @@ export async function saveSchedule(run: Run) {
   const today = dayAt(run.timeZone, run.clock.now());
 
   await saveLists(run, SCHEDULE, run.input.schedule.sound, ({ id: sectionId, courseId }, given, stored) => {
-    const wanted = given.map((row) => ({ ...row, own_section_only: row.own_section_only ?? false }));
+    const labs = new Set(
+      stored.filter((slot) => slot.own_section_only).map((slot) => keyFrom(slot, SCHEDULE.key)),
+    );
+    const wanted = given.map((row) => ({
+      ...row,
+      own_section_only: givenOr(row.own_section_only, labs.has(keyFrom(row, SCHEDULE.key))),
+    }));
     const difference = compare(SCHEDULE, stored, wanted);
     count(run.changes.schedule, difference);
     if (Object.values(difference).some((slots) => slots.length > 0)) run.stale.courses.add(courseId);
