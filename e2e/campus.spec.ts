@@ -37,7 +37,6 @@ test('the map filters by campus, searches without accents and hands over directi
   await publish(demo, 'Aaa');
   const other = { name: 'Aab Pabellón', type: 'faculty', campus: 'Aab', lat: 1, lng: 2 };
   await (await demo.asAdmin()).post('/admin/pois', other);
-  await context.route(/^https:/, (route) => route.fulfill({ body: 'A maps site' }));
   await signIn(page, 'official');
   await openSection(page, 'Map');
 
@@ -47,15 +46,19 @@ test('the map filters by campus, searches without accents and hands over directi
   await page.getByRole('radio', { name: 'Aaa' }).click();
   await expect(places).toHaveCount(1);
 
-  await places.click();
-  await expect(page.getByRole('dialog')).toContainText(/Building.*Aaa street/);
-  const directions = page.getByRole('button', { name: 'Directions' });
-  const [maps] = await Promise.all([context.waitForEvent('page'), directions.click()]);
-  await expect(maps).toHaveURL(/to=-33\.45,-70\.66$/);
-
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
   await page.getByRole('searchbox', { name: 'Search places' }).fill('nowhere');
   await expect(page.getByText('No places match')).toBeVisible();
+  await page.getByRole('searchbox', { name: 'Search places' }).fill('pabellon');
+
+  await places.click();
+  await expect(page.getByRole('dialog')).toContainText(/Building.*Aaa street.*-33.45, -70.66/);
+  // A hand-off to another program is no navigation that Playwright reports.
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Page.enable');
+  const handedOver = new Promise((resolve) => devTools.on('Page.frameRequestedNavigation', resolve));
+  await page.getByRole('button', { name: 'Directions' }).click();
+  expect(await handedOver).toMatchObject({ url: expect.stringMatching(/^geo:-33\.45,-70\.66\?/) });
+  await expect(page.getByRole('dialog')).toBeVisible();
 });
 
 test("the menu opens on today, and shows each weekday's dishes and prices", async ({ page, demo }) => {

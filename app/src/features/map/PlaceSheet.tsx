@@ -12,6 +12,7 @@ export function PlaceSheet({ place, onClose }: { place: PointOfInterest; onClose
       <Stack gap="card">
         <Fact icon="map-outline">{place.campus}</Fact>
         {place.addressText ? <Fact icon="location-outline">{place.addressText}</Fact> : null}
+        <Fact icon="compass-outline">{`${place.lat}, ${place.lng}`}</Fact>
         {failed && <Notice tone="danger" message={t('map.noMapsApp')} />}
         <Button
           icon="navigate-outline"
