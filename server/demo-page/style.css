@@ -1,3 +1,14 @@
+@font-face {
+  font-family: Inter;
+  font-display: swap;
+  src: url('fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 600 700;
+  font-display: swap;
+  src: url('fonts/Inter-SemiBold.ttf');
+}
 * {
   box-sizing: border-box;
 }
@@ -12,20 +23,40 @@ body {
 }
 main {
   display: grid;
-  gap: 28px;
-  max-width: 760px;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 24px;
+  max-width: 1160px;
   margin: auto;
   padding: 20px;
 }
 main.narrow {
   max-width: 480px;
 }
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
+  gap: 28px;
+}
+.controls {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: end;
+  justify-content: space-between;
+  column-gap: 28px;
+}
+.hint {
+  color: #666;
+  font-size: 14px;
+}
+section .hint {
+  margin-bottom: 12px;
+}
 h1 {
-  margin: 0 0 12px;
+  margin: 0 0 4px;
   font-size: 26px;
 }
 h2 {
-  margin: 0 0 10px;
+  margin: 0 0 2px;
   font-size: 18px;
 }
 p {
@@ -65,6 +96,22 @@ label {
   flex: 1 1 220px;
   gap: 4px;
 }
+#skip button {
+  flex: auto;
+  padding: 0 10px;
+}
+#check-in {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+}
+.whole {
+  grid-column: 1 / -1;
+}
+.code {
+  font-weight: 600;
+  letter-spacing: 0.2em;
+  text-transform: uppercase;
+}
 input,
 select,
 button {
@@ -89,6 +136,11 @@ button {
   font-weight: 600;
   cursor: pointer;
 }
+button.secondary {
+  border: 1px solid #d0d8dc;
+  background: #fff;
+  color: #000;
+}
 button:active {
   opacity: 0.7;
 }
@@ -98,10 +150,14 @@ button:active {
 ul {
   display: grid;
   gap: 10px;
-  max-height: 380px;
+  max-height: 420px;
   margin: 12px 0 0;
   padding: 0;
   overflow-y: auto;
+}
+ul:empty,
+small:empty {
+  display: none;
 }
 li {
   display: grid;
@@ -125,18 +181,22 @@ small {
 }
 .accepted,
 .refused,
-#problem {
+[role='alert'] {
   padding: 4px 10px;
   border-radius: 8px;
   font-size: 13px;
   font-weight: 600;
+}
+[role='alert'] {
+  margin-top: 12px;
+  padding: 10px 14px;
 }
 .accepted {
   background: #e8f8ee;
   color: #154a22;
 }
 .refused,
-#problem {
+[role='alert'] {
   background: #ffebee;
   color: #c62828;
 }

@@ -6,6 +6,7 @@ const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import
 export const paths = {
   migrations: fromRoot('server/migrations'),
   demoPage: fromRoot('server/demo-page'),
+  fonts: fromRoot('app/assets/fonts'),
   workbookReader: fromRoot('server/workers/readWorkbook.mjs'),
   webApp: fromRoot('app/dist'),
   console: fromRoot('console/dist'),

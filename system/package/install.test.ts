@@ -6,7 +6,7 @@ import { client, ok } from '../../server/src/testing/client';
 import { outputOf, scratchFolder, startProcess } from '../../server/src/testing/processes';
 import { CHECKOUT, whenServing } from '../../server/src/testing/program';
 
-const SHIPPED = ['server/migrations', 'server/demo-page', 'templates', 'app/dist/assets'];
+const SHIPPED = ['server/migrations', 'server/demo-page', 'app/assets/fonts', 'templates', 'app/dist/assets'];
 
 // As in a user's shell, without what `npm run` and the test runner have added.
 const env = Object.fromEntries(
