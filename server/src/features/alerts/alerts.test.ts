@@ -163,3 +163,12 @@ test("failed delivery undoes no cancellation, and is retried on the logbook's sc
   expect(tries).toEqual([1, 2, 2, 3, 3, 4, 5, 5, 5]);
   expect(await state()).toBe('cancelled');
 });
+
+test('a push service that never answers is given up on, and the sender still gets a summary', async () => {
+  const { send } = await setUp();
+  holdNextCall();
+  const { id, ...summary } = ok(await send(['A']));
+  expect(summary).toMatchObject({ recipients: 2, delivered: 0, failed: 2 });
+  await server.moveTo(server.clock.now() + MINUTE);
+  expect(ok(await send(['A'], { id })).delivered).toBe(2);
+});
