@@ -4,31 +4,50 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { parentPort, workerData } from 'node:worker_threads';
+import { unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { Parse } from 'unzipper-esm';
 
 const { bytes, maxUnpackedBytes, maxRows, rowsPerMessage } = workerData;
 const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 const FILLED_ROW_END = '</c></row>';
+const ERROR_TYPE = ' t="e"';
 
 /** Unpacks without keeping anything, since a zip's own account of its sizes can be false. */
-async function isTooLarge() {
+async function survey() {
+  let [hasErrorCells, tail] = [false, ''];
   let [claimed, unpacked, rows] = [0, 0, 0];
   for await (const entry of Readable.from([file]).pipe(Parse({ forceStream: true }))) {
     claimed += entry.vars.uncompressedSize;
-    if (claimed > maxUnpackedBytes) return true;
+    if (claimed > maxUnpackedBytes) return { isTooLarge: true };
     for await (const chunk of entry) {
       unpacked += chunk.length;
-      rows += chunk.latin1Slice().split(FILLED_ROW_END).length - 1;
-      if (unpacked > maxUnpackedBytes || rows > maxRows) return true;
+      const xml = chunk.latin1Slice();
+      hasErrorCells ||= (tail + xml).includes(ERROR_TYPE);
+      tail = xml.slice(-ERROR_TYPE.length);
+      rows += xml.split(FILLED_ROW_END).length - 1;
+      if (unpacked > maxUnpackedBytes || rows > maxRows) return { isTooLarge: true };
     }
   }
-  return false;
+  return { hasErrorCells };
+}
+
+/** The reader gives a failed formula as an empty cell, which would clear a stored value. As text, it is reported. */
+function withErrorsAsText() {
+  const parts = unzipSync(file);
+  for (const name of Object.keys(parts).filter((part) => part.includes('worksheets/'))) {
+    const xml = Buffer.from(parts[name]).toString('latin1');
+    parts[name] = Buffer.from(xml.replace(/(<(?:\w+:)?c(?: [^<>]*?)?) t="e"/g, '$1 t="str"'), 'latin1');
+  }
+  return Buffer.from(zipSync(parts, { level: 1 }));
 }
 
 async function* messages() {
-  if (await isTooLarge()) return yield { type: 'tooLarge' };
-  const sheets = (await readWorkbook(file)).filter(({ data }) => data.length > 0);
+  const { isTooLarge, hasErrorCells } = await survey();
+  if (isTooLarge) return yield { type: 'tooLarge' };
+  const sheets = (await readWorkbook(hasErrorCells ? withErrorsAsText() : file)).filter(
+    ({ data }) => data.length > 0,
+  );
   const rowCount = sheets.reduce((sum, { data }) => sum + data.length - 1, 0);
   yield { type: 'opened', sheetCount: sheets.length, rowCount };
   for (const { sheet, data } of sheets) {

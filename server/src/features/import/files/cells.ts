@@ -44,8 +44,11 @@ export const id: CellReader<string> = (cell) =>
     ? new Fault(`The spreadsheet turned this id into the rounded number ${quoted(cell)}. ${FORMAT_AS_TEXT}`)
     : idText(cell);
 
-export const username: CellReader<string> = (cell) =>
-  idText(cell instanceof Date ? cell : cell.toLowerCase());
+export const username: CellReader<string> = (cell) => {
+  // Checked first, since lower case would hide a failed formula or garbled accents.
+  const given = idText(cell);
+  return given instanceof Fault ? given : given.toLowerCase();
+};
 
 const urlText = text(2000);
 

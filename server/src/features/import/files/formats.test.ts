@@ -1,3 +1,4 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { Findings } from '../findings';
@@ -157,6 +158,23 @@ describe('workbooks', () => {
       expect.stringMatching(/^term.xlsx:grades null null: Unknown sheet/),
       expect.stringMatching(/^term.xlsx:students 3 id: The spreadsheet turned this into a date/),
       expect.stringMatching(/^term.xlsx:students 4 id: .*rounded number/),
+    ]);
+  });
+
+  test('a failed formula is a problem, and not an empty cell that clears a value', async () => {
+    const parts = unzipSync(
+      await workbook({
+        students: [
+          [...HEADER, 'username'],
+          ['a', 'Paz', 'Ana', 1],
+        ],
+      }),
+    );
+    const sheet = 'xl/worksheets/sheet1.xml';
+    const failed = '<c r="D2" t="e"><f>NA()</f><v>#N/A</v></c>';
+    parts[sheet] = strToU8(strFromU8(parts[sheet]).replace(/<c r="D2".*?<\/c>/, failed));
+    expect((await read('term.xlsx', zipSync(parts))).problems).toEqual([
+      expect.stringMatching(/^term.xlsx:students 2 username: .*a formula that failed/),
     ]);
   });
 
