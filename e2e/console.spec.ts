@@ -78,9 +78,9 @@ test('adds and deletes a record of each other kind', async ({ page }) => {
       await page.getByRole('option', { name: 'Building' }).click();
     }
     if (name === 'Menus') {
-      await page.getByRole('button', { name: 'Add' }).click();
+      await page.getByRole('button', { name: 'Add a day' }).click();
       await page.getByLabel('Date', { exact: true }).fill('2027-05-04');
-      await page.getByRole('button', { name: 'Add' }).first().click();
+      await page.getByRole('button', { name: 'Add a dish' }).click();
       await page.getByLabel('Name', { exact: true }).fill('Cazuela');
       await page.getByLabel('Price').fill('3200');
     }
@@ -112,12 +112,62 @@ test('offers the content role neither holidays nor the import', async ({ page })
 test('keeps what was typed when the server refuses an edit', async ({ page, allowError }) => {
   allowError(/409/);
   await page.getByRole('menuitem', { name: 'Holidays' }).click();
-  await page.getByRole('cell', { name: '2027-05-21' }).click();
+  await page.getByRole('cell', { name: 'May 21, 2027' }).click();
   await page.getByLabel('Name', { exact: true }).fill('Moved');
   await page.getByLabel('Date', { exact: true }).fill('2027-03-26');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('This already exists')).toBeVisible();
   await page.getByLabel('Date', { exact: true }).fill('2027-05-20');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('row', { name: 'Moved 2027-05-20' })).toBeVisible();
+  await expect(page.getByRole('row', { name: 'Moved May 20, 2027' })).toBeVisible();
+});
+
+test('keeps a form through a refused field, a busy server and an ended session', async ({
+  page,
+  allowError,
+}) => {
+  allowError(/status of (400|401|503)/);
+  await page.getByRole('menuitem', { name: 'Links' }).click();
+  await page.getByRole('link', { name: 'Create' }).click();
+  for (const [label, value] of Object.entries({ ...RECORDS.Links, Title: 'Órbita' }))
+    await page.getByLabel(label, { exact: true }).fill(value);
+  const save = () => page.getByLabel('Title').press('Enter');
+  await page.getByLabel('Opens signed in').check();
+  await save();
+  await expect(page.getByText(/must be on one of these sites: http/)).toBeVisible();
+  await page.getByLabel('Opens signed in').uncheck();
+  await page.route(
+    '**/admin/links',
+    (route) => route.fulfill({ status: 503, json: { reason: 'unavailable', message: '' } }),
+    { times: 1 },
+  );
+  await save();
+  await expect(page.getByText('The server is busy')).toBeVisible();
+  await page.evaluate("sessionStorage.setItem('token', 'ended')");
+  await save();
+  await page.getByRole('dialog').getByLabel('Password').fill(PASSWORD);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await save();
+  await page.getByPlaceholder('Search').fill('orbita');
+  await expect(page.locator('tbody tr')).toHaveText([/Órbita/]);
+});
+
+test('confirms large removals in Spanish, choosing the file by keyboard', async ({ page, demo }) => {
+  const [course] = await (await demo.as('teacher')).get('/me/courses');
+  await page.getByRole('menuitem', { name: 'Import a term' }).click();
+  await page.getByRole('button', { name: 'English' }).click();
+  await page.getByRole('menuitem', { name: 'Español' }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Elegir archivos' }).press('Enter');
+  await (
+    await chooser
+  ).setFiles({
+    name: 'schedule.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(`section_id,day,block_no,room\n${course.sections[0].id},Saturday,9,A1\n`),
+  });
+  await expect(page.getByText(/pierde horarios: (lunes|martes|miércoles|jueves|viernes)/)).toBeVisible();
+  await page.getByRole('button', { name: 'Importar con estas eliminaciones' }).click();
+  await expect(page.getByText('Importado', { exact: true })).toBeVisible();
 });

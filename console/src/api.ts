@@ -11,6 +11,8 @@ const SHOWN_REASONS = [
   'too_large',
   'invalid',
   'confirm_removals',
+  'internal',
+  'unavailable',
 ];
 
 /** Calls a route. A failure's message is the key of its wording. */
@@ -32,6 +34,7 @@ export async function call<R extends Route>(
   if (response.status === 204) return undefined as RouteReply<R>;
   if (response.ok) return response.json();
   const refusal = RefusalBody.safeParse(await response.json().catch(() => null)).data;
-  const reason = SHOWN_REASONS.find((shown) => shown === refusal?.reason) ?? 'unreachable';
+  const reason =
+    SHOWN_REASONS.find((shown) => shown === refusal?.reason) ?? (refusal ? 'invalid' : 'unreachable');
   throw new HttpError(`refusals.${reason}`, response.status, refusal);
 }

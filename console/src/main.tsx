@@ -1,20 +1,31 @@
 import './zodWithoutEval';
 import './fonts.css';
 import { universityRoutes } from '@university-staff/core/university';
-import { Admin, CanAccess, Resource } from 'react-admin';
+import { Admin, CanAccess, Layout, Resource, type LayoutProps } from 'react-admin';
 import { createRoot } from 'react-dom/client';
 import { call } from './api';
 import { authProvider } from './authProvider';
 import { TimeZone } from './clock';
 import { dataProvider } from './dataProvider';
+import { icons } from './icons';
 import { ImportPage } from './import/ImportPage';
 import { i18nProvider } from './locales';
 import { resources } from './resources';
+import { SignInAgain } from './SignInAgain';
 import { SignInPage } from './SignInPage';
 import { theme } from './theme';
 
 const root = createRoot(document.getElementById('root') ?? document.body);
 const providers = { authProvider, dataProvider, i18nProvider };
+
+function Frame({ children }: LayoutProps) {
+  return (
+    <Layout>
+      {children}
+      <SignInAgain />
+    </Layout>
+  );
+}
 
 call(universityRoutes.university).then(
   ({ timeZone }) =>
@@ -25,15 +36,17 @@ call(universityRoutes.university).then(
           theme={theme}
           darkTheme={null}
           title="University Staff"
+          layout={Frame}
           loginPage={SignInPage}
           requireAuth
           disableTelemetry
         >
           {Object.entries(resources).map(([name, pages]) => (
-            <Resource key={name} name={name} {...pages} />
+            <Resource key={name} name={name} icon={icons[name]} {...pages} />
           ))}
           <Resource
             name="import"
+            icon={icons.import}
             list={
               <CanAccess action="list" resource="import">
                 <ImportPage />
@@ -43,5 +56,5 @@ call(universityRoutes.university).then(
         </Admin>
       </TimeZone>,
     ),
-  () => root.render(i18nProvider.translate('refusals.unreachable')),
+  (error: Error) => root.render(i18nProvider.translate(error.message)),
 );

@@ -14,7 +14,7 @@ import {
   SimpleFormIterator,
   TextInput,
 } from 'react-admin';
-import { InstantInput } from './fields';
+import { AddButton, InstantInput } from './fields';
 import { pagesOf } from './pages';
 
 const poiTypes = PoiType.options.map((id) => ({ id, name: `poiTypes.${id}` }));
@@ -68,10 +68,10 @@ export const resources = {
       <TextInput source="siteName" />
       <DateInput source="weekStart" />
       <ArrayInput source="days" defaultValue={[]}>
-        <SimpleFormIterator disableReordering disableClear>
+        <SimpleFormIterator disableReordering disableClear addButton={<AddButton label="menu.addDay" />}>
           <DateInput source="date" />
           <ArrayInput source="dishes" defaultValue={[]}>
-            <SimpleFormIterator inline disableClear>
+            <SimpleFormIterator inline disableClear addButton={<AddButton label="menu.addDish" />}>
               <TextInput source="name" />
               <NumberInput source="price" />
             </SimpleFormIterator>

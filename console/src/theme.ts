@@ -26,7 +26,7 @@ export const theme: RaThemeOptions = {
       styleOverrides: {
         root: {
           minHeight: 44,
-          '& .RaMenuItemLink-icon': { display: 'none' },
+          '& .RaMenuItemLink-icon': { color: 'inherit' },
           '&.RaMenuItemLink-active': { color: ACCENT, fontWeight: 600 },
         },
       },

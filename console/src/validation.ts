@@ -8,6 +8,7 @@ const RULES: Record<string, string> = {
   'Must be Monday to Friday of that week, once': 'weekday',
   'Must not be before the start': 'order',
   'Must start with http:// or https://': 'url',
+  'An authenticated link cannot have a ticket parameter of its own': 'ticket',
 };
 
 /** A form's values as the server takes them: empty fields left out, and date-times as instants. */
@@ -30,6 +31,17 @@ function wordingOf(issue: z.core.$ZodIssue) {
     };
   if (issue.code === 'too_small') return { message: 'rules.min', args: { limit: String(issue.minimum) } };
   return `rules.${RULES[issue.message] ?? 'invalid'}`;
+}
+
+/** The fields that the server names in a refusal, as in `url: …; title: …`, each with its reason. */
+export function refusedFields(message: string) {
+  const errors = {};
+  for (const [, path = '', reason = ''] of message.matchAll(/(?:^|; )([\w.]+): ([^;]+)/g)) {
+    const origins = /listed origin \((.*)\)$/.exec(reason)?.[1];
+    const rule = origins ? (origins.includes('://') ? 'origin' : 'noOrigin') : (RULES[reason] ?? 'refused');
+    set(errors, path, { message: `rules.${rule}`, args: { origins, reason } });
+  }
+  return errors;
 }
 
 export function errorsOf(schema: z.ZodType, body: FieldValues) {

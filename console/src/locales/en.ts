@@ -67,7 +67,13 @@ export const en = {
     confirmed: 'Confirmed',
     unconfirmed: 'Not confirmed',
   },
+  session: { ended: 'Your session ended', renewed: 'Signed in. You can save now.' },
+  menu: { addDay: 'Add a day', addDish: 'Add a dish' },
   rules: {
+    origin: 'To open signed in, the address must be on one of these sites: %{origins}',
+    noOrigin: 'No site is set up to open signed in',
+    ticket: 'To open signed in, the address cannot have a ticket parameter',
+    refused: 'The server refused this: %{reason}',
     long: 'At most %{limit} characters',
     max: 'At most %{limit}',
     min: 'At least %{limit}',
@@ -78,6 +84,8 @@ export const en = {
     url: 'Must start with http:// or https://',
   },
   refusals: {
+    internal: 'The server failed. Try again.',
+    unavailable: 'The server is busy or restarting. Try again.',
     unreachable: 'The server did not answer. Try again.',
     bad_credentials: 'Wrong username or password',
     too_many_attempts: 'Too many attempts. Wait a few minutes.',
@@ -91,6 +99,7 @@ export const en = {
   },
   import: {
     intro: 'Choose CSV files or one workbook. Nothing changes until you confirm.',
+    firstOnly: 'Showing the first %{shown} of %{count}',
     choose: 'Choose files',
     problems: 'Nothing was imported. Problems: %{count}',
     dryRun: 'Not saved yet. Lists that would change: %{count}',
@@ -122,6 +131,7 @@ export const en = {
     blocks: 'Blocks',
   },
   ra: {
+    auth: { user_menu: 'Profile of %{username}' },
     page: {
       create: '%{name}: new',
       edit: '%{recordRepresentation}',
@@ -132,6 +142,8 @@ export const en = {
     },
     navigation: {
       no_results: 'Nothing here yet',
+      no_filtered_results: 'Nothing matches this search.',
+      clear_filters: 'Clear the search',
     },
     notification: {
       created: 'Saved',

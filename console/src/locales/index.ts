@@ -14,9 +14,19 @@ const polyglot = polyglotI18nProvider(
   ],
 );
 
+document.documentElement.lang = polyglot.getLocale();
+
 export const i18nProvider: I18nProvider = {
   ...polyglot,
+  changeLocale(locale) {
+    document.documentElement.lang = locale;
+    return polyglot.changeLocale(locale);
+  },
   // A field has the same label in every resource, at any depth.
   translate: (key, options) =>
-    polyglot.translate(key.replace(/^resources\.\w+\.fields\.(\w+\.)*/, 'fields.'), options),
+    polyglot.translate(key.replace(/^resources\.\w+\.fields\.(\w+\.)*/, 'fields.'), {
+      // The user menu's spoken name must contain the name that it shows.
+      username: sessionStorage.getItem('username'),
+      ...options,
+    }),
 };
