@@ -154,7 +154,7 @@ test('keeps a form through a refused field, a busy server and an ended session',
 });
 
 test('confirms large removals in Spanish, choosing the file by keyboard', async ({ page, demo }) => {
-  const [course] = await (await demo.as('teacher')).get('/me/courses');
+  const [section] = await (await demo.as('teacher')).get('/sections');
   await page.getByRole('menuitem', { name: 'Import a term' }).click();
   await page.getByRole('button', { name: 'English' }).click();
   await page.getByRole('menuitem', { name: 'Español' }).click();
@@ -165,7 +165,7 @@ test('confirms large removals in Spanish, choosing the file by keyboard', async 
   ).setFiles({
     name: 'schedule.csv',
     mimeType: 'text/csv',
-    buffer: Buffer.from(`section_id,day,block_no,room\n${course.sections[0].id},Saturday,9,A1\n`),
+    buffer: Buffer.from(`section_id,day,block_no,room\n${section.id},Saturday,9,A1\n`),
   });
   await expect(page.getByText(/pierde horarios: (lunes|martes|miércoles|jueves|viernes)/)).toBeVisible();
   await page.getByRole('button', { name: 'Importar con estas eliminaciones' }).click();

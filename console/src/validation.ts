@@ -1,6 +1,7 @@
 import { set, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { fromWallClock } from './clock';
+import { i18nProvider } from './locales';
 
 const INSTANT_FIELDS = ['start', 'end', 'publishedAt'];
 const RULES: Record<string, string> = {
@@ -39,7 +40,8 @@ export function refusedFields(message: string) {
   for (const [, path = '', reason = ''] of message.matchAll(/(?:^|; )([\w.]+): ([^;]+)/g)) {
     const origins = /listed origin \((.*)\)$/.exec(reason)?.[1];
     const rule = origins ? (origins.includes('://') ? 'origin' : 'noOrigin') : (RULES[reason] ?? 'refused');
-    set(errors, path, { message: `rules.${rule}`, args: { origins, reason } });
+    // react-admin takes a save's errors only as finished text.
+    set(errors, path, i18nProvider.translate(`rules.${rule}`, { origins, reason }));
   }
   return errors;
 }
