@@ -13,6 +13,7 @@ export const attendance = wording(
     notSaved: 'That mark was not saved. Free some space on this device and try again.',
     noClass: 'This block needs no attendance and counts towards nobody’s rate.',
     addLogbookEntry: 'Add logbook entry',
+    cancelClass: 'Cancel this class',
     mark: { byCode: 'Present (code)', automatic: 'Absent (at closing)' },
     count: {
       ofRoster: '{{present}} of {{roster}} present',
@@ -123,7 +124,8 @@ export const attendance = wording(
     sharedDevice: 'Mismo dispositivo',
     notSaved: 'La marca no se guardó. Libera espacio en este dispositivo e inténtalo de nuevo.',
     noClass: 'Este bloque no lleva asistencia y no cuenta para el porcentaje de nadie.',
-    addLogbookEntry: 'Agregar registro a la bitácora',
+    addLogbookEntry: 'Agregar a la bitácora',
+    cancelClass: 'Suspender clase',
     mark: { byCode: 'Presente (código)', automatic: 'Ausente (al cerrar)' },
     count: {
       ofRoster: '{{present}} de {{roster}} presentes',
@@ -197,7 +199,7 @@ export const attendance = wording(
       keepOpen: 'Mantener abierta',
       done: 'Asistencia guardada y cerrada',
     },
-    reopen: { action: 'Reabrir', until: 'Reabrir · hasta las {{time}}' },
+    reopen: { action: 'Reabrir', until: 'Reabrir hasta {{time}}' },
     history: {
       open: 'Ver historial',
       none: 'Aún no hay cambios',

@@ -19,7 +19,7 @@ export const settings = wording(
   },
   {
     username: 'Usuario',
-    staffNumber: 'N.º de funcionario',
+    staffNumber: 'N.º de ficha',
     unit: 'Unidad',
     language: 'Idioma',
     deviceLanguage: 'Automático',

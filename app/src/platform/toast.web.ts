@@ -10,7 +10,7 @@ export function toast(message: string) {
   const bubble = document.createElement('div');
   bubble.textContent = message;
   bubble.style.cssText =
-    'max-width:360px;padding:12px 16px;border-radius:14px;background:black;color:white;outline:1px solid white;font:14px/20px Inter-SemiBold,sans-serif';
+    'max-width:360px;padding:12px 16px;border-radius:14px;background:black;color:white;outline:1px solid white;font:14px/20px Inter_600SemiBold,sans-serif';
   region.replaceChildren(bubble);
   setTimeout(() => bubble.remove(), VISIBLE_FOR);
 }

@@ -50,7 +50,7 @@ function Titles({ variant, title, subtitle, trailing }: Props & { variant: 'titl
   return (
     <Stack grow>
       <Row spread>
-        <Text variant={variant} role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <Text variant={variant} role="heading" numberOfLines={3} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         {trailing}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCourse } from '@/features/courses/queries';
 import { useOnline } from '@/platform/connection';
 import { errorMessage } from '@/platform/errorMessage';
 import { dotted } from '@/platform/text';
@@ -15,6 +16,10 @@ export function BlockFooter() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { block, refusal } = useBlock();
+  const sections = useCourse(block.sectionId).data?.sections;
+  const teachesIt = sections?.some(({ id, teaches }) => teaches && block.sectionIds.includes(id));
+  // Before its window opens a block has nothing to close, and is most often opened to call it off.
+  const canCancel = teachesIt && block.state === 'scheduled' && refusal('open');
   const logbook = {
     icon: 'create-outline',
     variant: 'secondary',
@@ -26,9 +31,24 @@ export function BlockFooter() {
   if (isClosed && refusal('reopen')) return <Button {...logbook} />;
   return (
     <Row gap="md">
-      {isClosed ? <ReopenButton /> : <CloseButton />}
+      {isClosed ? <ReopenButton /> : canCancel ? <CancelButton /> : <CloseButton />}
       <IconButton {...logbook} />
     </Row>
+  );
+}
+
+function CancelButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { block } = useBlock();
+  return (
+    <Button
+      grow
+      variant="secondary"
+      icon="megaphone-outline"
+      label={t('attendance.cancelClass')}
+      onPress={() => navigation.navigate('Notify', { sectionId: block.sectionId, blockId: block.id })}
+    />
   );
 }
 
