@@ -15,8 +15,8 @@ async function write(page: Page, course: RegExp) {
 
 async function reviewCancellation(page: Page) {
   await page.getByRole('radio', { name: 'Cancellation' }).click();
-  await page
-    .getByRole('radio', { name: /Tue 20 Apr|Mon 19 Apr/ })
+  await button(page, 'Choose a class').click();
+  await button(page, /Tuesday 20 April|Monday 19 April/)
     .first()
     .click();
   await button(page, 'Review and send').click();
@@ -71,6 +71,6 @@ test('sending needs a connection, and the daily limit keeps the text', async ({
   await button(page, 'Review and send').click();
   await button(page, 'Send').click();
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('10');
-  await button(page, 'Cancel').click();
+  await button(page, 'Keep writing').click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('No class');
 });

@@ -17,7 +17,7 @@ export const logbook = wording(
     locked: 'Only its author can edit an entry, until 7 days after it synced.',
     empty: 'No logbook entries yet',
     emptyHint: 'Open a block and choose “Add logbook entry”.',
-    ofBlock: 'Entries of this block',
+    another: 'Another entry',
   },
   {
     title: 'Libro de clases',
@@ -35,6 +35,6 @@ export const logbook = wording(
     locked: 'Solo quien lo escribió puede editarlo, hasta 7 días después de sincronizarse.',
     empty: 'Aún no hay registros',
     emptyHint: 'Abre un bloque para agregar su registro.',
-    ofBlock: 'Registros de este bloque',
+    another: 'Otro registro',
   },
 );

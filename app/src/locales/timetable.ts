@@ -4,7 +4,8 @@ export const timetable = wording(
   {
     previous: 'Previous week',
     next: 'Next week',
-    thisWeek: 'Back to this week',
+    thisWeek: 'This week',
+    backToThisWeek: 'Back to this week',
     block: 'Block {{number}}',
     noAttendance: 'no attendance',
     empty: 'No classes this week',
@@ -12,7 +13,8 @@ export const timetable = wording(
   {
     previous: 'Semana anterior',
     next: 'Semana siguiente',
-    thisWeek: 'Volver a esta semana',
+    thisWeek: 'Esta semana',
+    backToThisWeek: 'Volver a esta semana',
     block: 'Bloque {{number}}',
     noAttendance: 'sin asistencia',
     empty: 'No hay clases esta semana',

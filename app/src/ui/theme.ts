@@ -5,6 +5,8 @@ export const colors = {
   ink: '#000000',
   muted: '#666666',
   card: '#F0F4F8',
+  /** An empty place in a grid. */
+  vacant: '#F7F9FB',
   border: '#D0D8DC',
   track: '#E0E7ED',
   hero: '#000000',

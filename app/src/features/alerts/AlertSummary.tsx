@@ -31,7 +31,7 @@ export function AlertSummary({ alert, course, block, untold, isSent }: Props & {
       {block && (
         <Notice
           icon="close-circle"
-          message={t(isSent ? 'alerts.cancelled' : 'alerts.cancels', {
+          message={t(isSent || block.state === 'cancelled' ? 'alerts.cancelled' : 'alerts.cancels', {
             when: `${format.day(block.date, 'long')}, ${block.start}`,
           })}
         />
@@ -52,7 +52,7 @@ export function DeliveryScreen({ delivery, ...summary }: Props & { delivery: Del
   return (
     <Screen
       header={<DetailHeader title={t('alerts.sent')} subtitle={summary.course.name} />}
-      footer={<Button label={t('alerts.done')} onPress={() => navigation.goBack()} />}
+      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
       <HeroCard role="status">
         {(['recipients', 'delivered', 'failed'] as const).map((figure, index) => (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row, Stack, Text } from '@/ui';
 
 interface Props {
@@ -12,7 +13,7 @@ export function ChoiceField({ label, role = 'radiogroup', error, children }: Pro
   return (
     <Stack>
       <Text variant="label">{label}</Text>
-      <Row wrap gap="xs" role={role} aria-label={label}>
+      <Row wrap style={styles.choices} role={role} aria-label={label}>
         {children}
       </Row>
       {error ? (
@@ -23,3 +24,6 @@ export function ChoiceField({ label, role = 'radiogroup', error, children }: Pro
     </Stack>
   );
 }
+
+// A chip's touch target is taller than it looks, which already spaces the lines.
+const styles = StyleSheet.create({ choices: { rowGap: 0 } });

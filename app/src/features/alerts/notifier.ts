@@ -1,9 +1,11 @@
 import { type AlertInput, alertRoutes, type StudentAlert } from '@university-staff/core/alerts';
 import { attendanceRoutes, type Block } from '@university-staff/core/attendance';
 import { createContext } from 'react';
+import { reloadBlock } from '@/features/attendance/data/blockCache';
 import { refreshTeaching } from '@/features/courses/queries';
 import { call } from '@/platform/api';
-import { invalidateRoutes, queryClient } from '@/platform/queries';
+import { queryClient } from '@/platform/queries';
+import { ignoreFailure } from '@/platform/storage';
 
 export type Delivery = Pick<StudentAlert, 'recipients' | 'delivered' | 'failed'> &
   Partial<Pick<StudentAlert, 'untoldSectionIds'>>;
@@ -17,7 +19,7 @@ function showCancelled(blockId: string) {
     blocks?.map((block) => (block.id === blockId ? { ...block, state: 'cancelled' } : block)),
   );
   void refreshTeaching();
-  void invalidateRoutes(attendanceRoutes.block);
+  reloadBlock(blockId).catch(ignoreFailure);
 }
 
 const serverNotifier: StudentNotifier = {

@@ -2,11 +2,12 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { canEditEntry } from '@university-staff/core/logbook';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
 import { useStaff } from '@/platform/session';
 import { capitalize, dotted } from '@/platform/text';
-import { Badge, Button, Card, ConfirmSheet, Icon, Row, Stack, Text, Touchable } from '@/ui';
+import { Badge, Button, Card, colors, ConfirmSheet, Icon, Row, space, Stack, Text, Touchable } from '@/ui';
 import { logbookQueue, type ShownEntry } from './entries';
 
 const stateLooks = {
@@ -36,7 +37,7 @@ export function EntryCard({ entry }: { entry: ShownEntry }) {
         <Stack gap="xs">
           <Row>
             <Stack grow>
-              <Text variant="meta">{dotted(capitalize(format.day(block.date)), block.start)}</Text>
+              <Text variant="meta">{capitalize(format.day(block.date))}</Text>
             </Stack>
             <Badge label={t(`logbook.state.${syncState}`)} {...stateLooks[syncState]} />
             <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
@@ -50,7 +51,7 @@ export function EntryCard({ entry }: { entry: ShownEntry }) {
         </Stack>
       </Touchable>
       {isOpen && (
-        <Stack gap="md">
+        <Stack gap="md" style={styles.details}>
           {(['activities', 'note'] as const)
             .filter((field) => entry[field])
             .map((field) => (
@@ -59,7 +60,7 @@ export function EntryCard({ entry }: { entry: ShownEntry }) {
                 <Text selectable>{entry[field]}</Text>
               </Stack>
             ))}
-          <Text variant="meta">{dotted(entry.authorName, format.moment(entry.updatedAt))}</Text>
+          <Text variant="meta">{dotted(`${block.start}–${block.end}`, entry.authorName)}</Text>
           {canEdit ? (
             <Button variant="light" icon="create-outline" label={t('logbook.edit')} onPress={edit} />
           ) : (
@@ -89,3 +90,7 @@ export function EntryCard({ entry }: { entry: ShownEntry }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
+});

@@ -16,7 +16,6 @@ import { serverNow, useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
 import { useStaff } from '@/platform/session';
 import { dotted } from '@/platform/text';
-import { toast } from '@/platform/toast';
 import { useTextErrors } from '@/platform/useTextErrors';
 import { newUuid } from '@/platform/uuid';
 import { Button, DetailHeader, DiscardGuard, Notice, Screen, SectionTitle, TextField } from '@/ui';
@@ -39,7 +38,6 @@ export function EntryForm({ block, course, entryId }: { block: Block; course: Co
   const topicField = useRef<TextInput>(null);
 
   const existing = entries.find((entry) => entry.id === entryId);
-  const others = entries.filter((entry) => entry.blockId === block.id && entry.id !== id);
   const isLocked = existing !== undefined && !canEditEntry(existing, staff.id, now);
   const original = {
     topic: existing?.topic ?? '',
@@ -66,12 +64,11 @@ export function EntryForm({ block, course, entryId }: { block: Block; course: Co
       };
       return logbookQueue.add([{ id, payload: { courseId: course.id, entry } }]);
     },
-    onSuccess: () => toast(dotted(t('logbook.saved'), t('logbook.state.pending'))),
   });
-  // Leaving waits for the render that lifts the guard.
+  // An edit returns to its card. Leaving waits for the render that lifts the guard.
   useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
+    if (isSuccess && entryId) navigation.goBack();
+  }, [isSuccess, entryId, navigation]);
 
   function save() {
     setWasSubmitted(true);
@@ -87,14 +84,24 @@ export function EntryForm({ block, course, entryId }: { block: Block; course: Co
     onChangeText: (text: string) => setTyped((before) => ({ ...before, [field]: text })),
   });
 
+  // While it is being written to disk, the new entry is already in the queue.
+  const ofBlock = entries.filter((entry) => entry.blockId === block.id && (isSuccess || entry.id !== id));
+  const subtitle = dotted(course.name, format.day(block.date), block.start);
+  const cards = ofBlock.map((entry) => <EntryCard key={entry.id} entry={entry} />);
+  if (isSuccess && !entryId) {
+    return (
+      <Screen
+        header={<DetailHeader title={t('logbook.saved')} subtitle={subtitle} />}
+        footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      >
+        {cards}
+      </Screen>
+    );
+  }
+
   return (
     <Screen
-      header={
-        <DetailHeader
-          title={t('logbook.title')}
-          subtitle={dotted(course.name, format.day(block.date), block.start)}
-        />
-      }
+      header={<DetailHeader title={t('logbook.title')} subtitle={subtitle} />}
       footer={
         <>
           {isError && <Notice tone="danger" message={t('logbook.notSaved')} />}
@@ -109,17 +116,15 @@ export function EntryForm({ block, course, entryId }: { block: Block; course: Co
     >
       {isLocked && <Notice message={t('logbook.locked')} />}
       {existing?.syncError ? <Notice tone="danger" message={existing.syncError} /> : null}
+      {!entryId && ofBlock.length > 0 && (
+        <>
+          {cards}
+          <SectionTitle>{t('logbook.another')}</SectionTitle>
+        </>
+      )}
       <TextField ref={topicField} label={t('logbook.topic')} {...bind('topic')} />
       <TextField multiline label={t('logbook.activities')} {...bind('activities')} />
       <TextField multiline label={t('logbook.optionalNote')} {...bind('note')} />
-      {!entryId && others.length > 0 && (
-        <>
-          <SectionTitle>{t('logbook.ofBlock')}</SectionTitle>
-          {others.map((entry) => (
-            <EntryCard key={entry.id} entry={entry} />
-          ))}
-        </>
-      )}
       <DiscardGuard active={!isSuccess && FIELDS.some((field) => texts[field] !== original[field])} />
     </Screen>
   );

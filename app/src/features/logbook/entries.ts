@@ -1,14 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
-import { SECOND } from '@university-staff/core/calendar';
+import { MINUTE, SECOND } from '@university-staff/core/calendar';
 import { type LogbookEntry, logbookRoutes, retryDelay } from '@university-staff/core/logbook';
 import { coursesOf } from '@/features/courses/course';
 import { sectionsQuery } from '@/features/courses/queries';
 import { call } from '@/platform/api';
+import { serverNow } from '@/platform/clock';
 import { reasonMessage } from '@/platform/errorMessage';
 import { queryClient, routeQuery } from '@/platform/queries';
 import { defineQueue } from '@/platform/queue';
 
-const PENDING_POLL = 3 * SECOND;
+/** The portal mostly answers at once. An entry that it has kept waiting is checked less often. */
+function pollInterval(entries: LogbookEntry[] = []) {
+  const pending = entries.filter(({ syncState }) => syncState === 'pending');
+  if (pending.length === 0) return false;
+  const isRecent = pending.some(({ updatedAt }) => serverNow() - Date.parse(updatedAt) < MINUTE);
+  return (isRecent ? 2 : 15) * SECOND;
+}
 
 const entriesQuery = (sectionId: string) => routeQuery(logbookRoutes.list, { query: { sectionId } });
 
@@ -38,8 +45,7 @@ export type ShownEntry = LogbookEntry & { isRefused?: boolean };
 export function useEntries(courseId: string) {
   const query = useQuery({
     ...entriesQuery(courseId),
-    refetchInterval: ({ state }) =>
-      state.data?.some(({ syncState }) => syncState === 'pending') ? PENDING_POLL : false,
+    refetchInterval: ({ state }) => pollInterval(state.data),
   });
   const queued = logbookQueue
     .useItems()

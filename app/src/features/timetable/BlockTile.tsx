@@ -12,7 +12,7 @@ const stateIcons: Record<BlockState, IconName> = {
   open: 'radio-button-on',
   closed: 'checkmark',
   incomplete: 'warning',
-  holiday: 'flag-outline',
+  holiday: 'sunny-outline',
   cancelled: 'close',
 };
 

@@ -8,8 +8,9 @@ import { useToday } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
 import { capitalize, dotted } from '@/platform/text';
 import { useRefreshOnReturn } from '@/platform/useRefreshOnReturn';
-import { IconButton, Notice, QueryView, Row, Screen, Stack, TabHeader, Text } from '@/ui';
+import { Notice, QueryView, Screen, TabHeader, Text } from '@/ui';
 import { holidaysQuery } from './queries';
+import { WeekControls } from './WeekControls';
 import { WeekGrid } from './WeekGrid';
 
 export function TimetableScreen() {
@@ -43,40 +44,10 @@ export function TimetableScreen() {
       }
       onRefresh={() => Promise.all([blocks.refetch(), holidays.refetch()])}
     >
-      <Row>
-        <IconButton
-          icon="chevron-back"
-          label={t('timetable.previous')}
-          onPress={() => setOffset(offset - 1)}
-        />
-        <Stack grow>
-          <Text variant="row" centered aria-live="polite">
-            {format.day(monday, monday.slice(0, 7) === saturday.slice(0, 7) ? 'number' : 'dayMonth')} –{' '}
-            {format.day(saturday, saturday.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full')}
-          </Text>
-        </Stack>
-        <IconButton
-          icon="today-outline"
-          label={t('timetable.thisWeek')}
-          disabled={offset === 0}
-          onPress={() => setOffset(0)}
-        />
-        <IconButton
-          icon="chevron-forward"
-          label={t('timetable.next')}
-          onPress={() => setOffset(offset + 1)}
-        />
-      </Row>
+      <WeekControls monday={monday} saturday={saturday} offset={offset} onChange={setOffset} />
       <QueryView query={blocks}>
         {(all) => (
           <>
-            {weekHolidays.map(({ date, localName }) => (
-              <Notice
-                key={date}
-                icon="flag-outline"
-                message={dotted(capitalize(format.day(date)), localName, t('timetable.noAttendance'))}
-              />
-            ))}
             {!all.some(inWeek) && <Notice message={t('timetable.empty')} />}
             <WeekGrid
               monday={monday}
@@ -84,6 +55,11 @@ export function TimetableScreen() {
               courses={courses}
               holidays={weekHolidays.map(({ date }) => date)}
             />
+            {weekHolidays.map(({ date, localName }) => (
+              <Text key={date} variant="meta">
+                {dotted(capitalize(format.day(date)), localName, t('timetable.noAttendance'))}
+              </Text>
+            ))}
           </>
         )}
       </QueryView>

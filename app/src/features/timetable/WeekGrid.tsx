@@ -8,6 +8,7 @@ import { capitalize } from '@/platform/text';
 import { useUniversity } from '@/platform/university';
 import { colors, radius, size, space, Text } from '@/ui';
 import { BlockTile } from './BlockTile';
+import { Hatching } from './Hatching';
 
 const BLOCK_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 const GAP = 2;
@@ -56,6 +57,7 @@ export function WeekGrid({ monday, blocks, courses, holidays }: Props) {
           </View>
           {days.map((day) => (
             <View key={day} style={[styles.cell, shade(day)]}>
+              {holidays.includes(day) && <Hatching />}
               {blocks
                 .filter(({ date, blockNo }) => date === day && blockNo === number)
                 .map((block) => (
@@ -80,10 +82,11 @@ const styles = StyleSheet.create({
   cell: {
     flex: 1,
     minWidth: 0,
-    minHeight: size.field,
+    minHeight: size.button,
     gap: GAP,
     borderRadius: radius.badge,
-    backgroundColor: colors.card,
+    backgroundColor: colors.vacant,
+    overflow: 'hidden',
   },
   holiday: { backgroundColor: colors.border },
 });
