@@ -2,6 +2,7 @@ import type { CheckInReply } from '@university-staff/core/attendance';
 import { SECOND } from '@university-staff/core/calendar';
 import { createBatcher } from '../../platform/batcher';
 import type { Context } from '../../platform/context';
+import { URGENT_CONNECTIONS } from '../../platform/database/types';
 import { Refusal } from '../../platform/errors';
 import { recordCheckIns, type CheckIn, type Verdict } from './checkInStatement';
 import type { Pace } from './pace';
@@ -11,11 +12,11 @@ export function createCheckIn({ db, clock }: Context, pace: Pace) {
   const judge = createBatcher<CheckIn, Verdict>({
     run(checkIns) {
       pace.noteBatch(checkIns.length);
-      return recordCheckIns(db.sql, checkIns, clock.now());
+      return recordCheckIns(db.urgentSql, checkIns, clock.now());
     },
     // One student's guesses go in turn, so that each is counted before the next is judged.
     keyOf: ({ studentId }) => studentId,
-    maxRunning: 2,
+    maxRunning: URGENT_CONNECTIONS,
     maxSize: 200,
     maxWaiting: 2000,
     maxWait: 5 * SECOND,

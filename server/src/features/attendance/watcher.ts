@@ -48,8 +48,6 @@ export function createWatcher({ db, clock, stopping }: Context, pace: Pace) {
 
   async function lookWhileWatched() {
     isLooking = true;
-    // Check-ins from before anyone watched say nothing of the present load.
-    pace.nextPause();
     while (waits.size > 0) {
       await sleep(pace.nextPause());
       if (waits.size > 0) await look();

@@ -5,7 +5,7 @@ import { PrismaClient } from '../../generated/prisma/client';
 import { Refusal } from '../errors';
 import { migrate, requireMode } from './migrate';
 import { parsers } from './parsers';
-import type { Database, DatabaseMode, Prepared, Sql } from './types';
+import { URGENT_CONNECTIONS, type Database, type DatabaseMode, type Prepared, type Sql } from './types';
 
 const types: pg.CustomTypesConfig = {
   getTypeParser: (id) => parsers[id] ?? pg.types.getTypeParser(id),
@@ -20,6 +20,7 @@ const sqlOn =
     return (await client.query(query)).rows;
   };
 
+const CONNECTIONS = 10;
 const MAX_WAITING = 2000;
 
 /** Past this many calls waiting for a connection, a quick refusal serves callers better than a place in line. */
@@ -37,8 +38,9 @@ async function withClient<Result>(pool: pg.Pool, work: (client: pg.PoolClient) =
   }
 }
 
-export async function openPostgres(url: string, mode: DatabaseMode, log: Logger): Promise<Database> {
+function createPool(url: string, max: number, log: Logger) {
   const pool = new pg.Pool({
+    max,
     connectionString: url,
     // On a database set to a local zone, Prisma's adapter would store instants hours off.
     options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
@@ -48,11 +50,17 @@ export async function openPostgres(url: string, mode: DatabaseMode, log: Logger)
   // A connection that breaks emits an error, which would end the process if nothing listened.
   pool.on('error', (error) => log.warn({ cause: error.message }, 'Lost a database connection'));
   pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
 
+export async function openPostgres(url: string, mode: DatabaseMode, log: Logger): Promise<Database> {
+  const pool = createPool(url, CONNECTIONS - URGENT_CONNECTIONS, log);
+  const urgentPool = createPool(url, URGENT_CONNECTIONS, log);
   const prisma = new PrismaClient({ adapter: new PrismaPg(pool) });
   const db: Database = {
     prisma,
     sql: async (...call) => sqlOn(unlessOverloaded(pool))(...call),
+    urgentSql: sqlOn(urgentPool),
     transaction: (work) =>
       withClient(pool, async (client) => {
         await client.query('BEGIN');
@@ -68,7 +76,7 @@ export async function openPostgres(url: string, mode: DatabaseMode, log: Logger)
       }),
     async close() {
       await prisma.$disconnect();
-      await pool.end();
+      await Promise.all([pool.end(), urgentPool.end()]);
     },
   };
   await withClient(pool, migrate);

@@ -16,9 +16,13 @@ export interface Database {
   prisma: PrismaClient;
   /** For set-based work. */
   sql: Sql;
+  /** On connections kept for it, so that it waits behind no other work. */
+  urgentSql: Sql;
   /** Inside, use only the given `sql`: on the embedded database anything else waits for the commit. */
   transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
+
+export const URGENT_CONNECTIONS = 2;
 
 export type DatabaseMode = 'demo' | 'production';
