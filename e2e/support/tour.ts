@@ -131,7 +131,7 @@ export function tourOf(page: Page, demo: Demo, language: Language, look: Look) {
       await section('Outreach');
       await tab(outreach.available.label);
       await stop('available activities');
-      await tap(new RegExp(outreach.full));
+      await tap(/\d\d:\d\d · /);
       await stop('activity');
       await back();
       await section('Events');
