@@ -20,7 +20,7 @@ export const logbook = wording(
     another: 'Another entry',
   },
   {
-    title: 'Libro de clases',
+    title: 'Bitácora',
     topic: 'Tema',
     activities: 'Actividades',
     note: 'Nota',
