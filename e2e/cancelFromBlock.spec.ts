@@ -6,5 +6,6 @@ test('a block that has not opened leads to its own cancellation', async ({ page 
   await button(page, /13:45.*Estadística/).click();
   await expect(page.getByRole('heading', { name: 'Introducción a la Estadística' })).toBeVisible();
   await button(page, 'Cancel this class').click();
-  await expect(page.getByRole('radio', { checked: true })).toHaveText(['Cancellation', 'Wed 14 Apr · 13:45']);
+  await expect(page.getByRole('radio', { checked: true })).toHaveText('Cancellation');
+  await expect(button(page, /Wednesday 14 April.*13:45–/)).toBeVisible();
 });
