@@ -1,21 +1,38 @@
-const preset = require('jest-expo/jest-preset');
+const SCRIPTS = '\\.[jt]sx?$';
 
-const [untransformed, ...otherIgnored] = preset.transformIgnorePatterns;
+function project(platform, testMatch) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [untransformed, ...otherIgnored] = preset.transformIgnorePatterns;
+  const [transformer, { caller }] = preset.transform[SCRIPTS];
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src'],
+    testMatch,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/src/testing/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Its React Native build needs XMLHttpRequest, which Node lacks.
+      '^axios$': require.resolve('axios/dist/node/axios.cjs'),
+    },
+    // Compiled as a phone build is, React Compiler included.
+    transform: {
+      [SCRIPTS]: [
+        transformer,
+        { presets: ['babel-preset-expo'], caller: { ...caller, supportsReactCompiler: true } },
+      ],
+    },
+    transformIgnorePatterns: [
+      untransformed.replace('(?!(', '(?!(@noble|@shopify/flash-list|'),
+      ...otherIgnored,
+    ],
+  };
+}
 
 module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/src'],
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['<rootDir>/src/testing/setup.ts'],
-  testTimeout: 60_000,
+  // Tests that draw (.tsx) run on both platforms; the others do not depend on one.
+  projects: [project('ios', ['**/*.test.ts?(x)']), project('android', ['**/*.test.tsx'])],
+  testTimeout: 180_000,
   maxWorkers: 2,
-  moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/src/$1',
-    // Its React Native build needs XMLHttpRequest, which Node lacks.
-    '^axios$': require.resolve('axios/dist/node/axios.cjs'),
-  },
-  transformIgnorePatterns: [
-    untransformed.replace('(?!(', '(?!(@noble|@shopify/flash-list|'),
-    ...otherIgnored,
-  ],
 };

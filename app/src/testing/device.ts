@@ -34,3 +34,6 @@ export const expoSecureStore = {
   setItem: (key, value) => void device.keychain.set(key, value),
   deleteItemAsync: async (key) => void device.keychain.delete(key),
 };
+
+/** A phone with a notch and a home bar. */
+export const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };

@@ -1,0 +1,72 @@
+import './screenSetup';
+import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Linking, TurboModuleRegistry } from 'react-native';
+import { startDemo } from './demo';
+import { device, wipeDevice } from './device';
+
+configure({ asyncUtilTimeout: 40_000 });
+
+/** From the drawer library's own code. */
+const DRAWERS_WARNING = 'InteractionManager has been deprecated';
+
+const appStateListeners = new Set();
+
+/** Runs a file's tests on one phone and one demo server. A console error or warning fails its test. */
+export function setUpApp() {
+  const demo = {};
+  const complaints = [];
+  beforeAll(async () => {
+    wipeDevice();
+    Object.assign(demo, await startDemo());
+    device.serverUrl = demo.url;
+    // Replies and timers arrive when they will, as on a phone, and so outside act().
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    for (const level of ['error', 'warn'])
+      jest.spyOn(console, level).mockImplementation((...parts) => complaints.push(parts.join(' ')));
+    const findModule = TurboModuleRegistry.get;
+    jest
+      .spyOn(TurboModuleRegistry, 'get')
+      .mockImplementation((name) => (name === 'RNSimpleToast' ? {} : findModule(name)));
+    AppState.addEventListener.mockImplementation((type, listener) => {
+      if (type === 'change') appStateListeners.add(listener);
+      return { remove: () => appStateListeners.delete(listener) };
+    });
+    require('../../index');
+  }, 600_000);
+  afterEach(() => {
+    cleanup();
+    expect(complaints.splice(0).filter((text) => !text.startsWith(DRAWERS_WARNING))).toEqual([]);
+  });
+  afterAll(async () => {
+    require('@/platform/queries').queryClient.clear();
+    await demo.stop();
+  });
+  return demo;
+}
+
+/** Starts the app, from a link if a path is given, as that member of staff or as nobody. */
+export async function launch(username, path = '') {
+  const { signIn, signOut, useSession } = require('@/platform/session');
+  const { App } = require('@/App');
+  cleanup();
+  if (useSession.getState().staff?.username !== username) {
+    signOut();
+    require('@/platform/queries/stored').clearQueries();
+    if (username) await signIn({ username, password: 'demo' });
+    require('@/platform/start').restoreData();
+  }
+  Linking.getInitialURL.mockResolvedValue(path ? `universitystaff://app/${path}` : null);
+  render(<App />);
+}
+
+export const see = async (text) => (await screen.findAllByText(text)).at(-1);
+
+export const control = async (label) => (await screen.findAllByLabelText(label)).at(-1);
+
+export const press = async (label) => fireEvent.press(await control(label));
+
+export const pressText = async (text) => fireEvent.press(await see(text));
+
+export const type = async (label, text) => fireEvent.changeText(await control(label), text);
+
+export const setAppState = (state) => act(() => [...appStateListeners].forEach((listener) => listener(state)));
