@@ -17,6 +17,13 @@ const locationPurpose = {
   es: 'Tu ubicación se muestra en el mapa del campus.',
 };
 
+// Both systems refuse plain HTTP, so only a build that points at such a server asks for it.
+const isPlainHttp = serverUrl.startsWith('http:');
+const plainHttpOnIos = {
+  NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+  NSLocalNetworkUsageDescription: 'This build connects to a server on your network.',
+};
+
 const BLACK = '#000000';
 
 const config: ExpoConfig = {
@@ -27,7 +34,7 @@ const config: ExpoConfig = {
   icon: './assets/icons/icon.png',
   userInterfaceStyle: 'light',
   extra: { serverUrl, mapKey },
-  ios: { bundleIdentifier: identifier, buildNumber },
+  ios: { bundleIdentifier: identifier, buildNumber, infoPlist: isPlainHttp ? plainHttpOnIos : {} },
   android: {
     package: identifier,
     versionCode: Number(buildNumber),
@@ -48,11 +55,8 @@ const config: ExpoConfig = {
     es: { ios: { NSLocationWhenInUseUsageDescription: locationPurpose.es } },
   },
   plugins: [
-    // Yandex's map needs Android 8. Plain HTTP is allowed only in a build that points at such a server.
-    [
-      'expo-build-properties',
-      { android: { minSdkVersion: 26, usesCleartextTraffic: serverUrl.startsWith('http:') } },
-    ],
+    // Yandex's map needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: isPlainHttp } }],
     ['expo-splash-screen', { image: './assets/icons/mark.png', imageWidth: 240, backgroundColor: BLACK }],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -1,14 +1,25 @@
 // The browser tests cannot load the phone's own files, nor catch text that stands outside a Text.
-import { control, launch, press, pressText, see, setAppState, setUpApp, type } from './testing/app';
+import {
+  control,
+  launch,
+  press,
+  pressAndroidBack,
+  pressText,
+  see,
+  setAppState,
+  setKeyboard,
+  setUpApp,
+  type,
+} from './testing/app';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { create } from 'axios';
 import { File } from 'expo-file-system';
 import { openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import Toast from 'react-native-simple-toast';
-import { device } from './testing/device';
+import { device, INSETS } from './testing/device';
 
 const demo = setUpApp();
 
@@ -87,6 +98,7 @@ describe('a teacher', () => {
 
     await press('Projector view');
     expect(await see('2 of 72 present')).toBeVisible();
+    expect(screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible)).toEqual([]);
     await press('Leave projector view');
     expect(await control('Regenerate code')).toBeEnabled();
   });
@@ -104,7 +116,11 @@ describe('a teacher', () => {
     await waitFor(() => expect(Toast.show).toHaveBeenCalledWith('Attendance saved and closed', Toast.LONG));
     const closed = await todaysBlock(2);
     expect(closed.state).toBe('closed');
-    expect(closed.roster.slice(2, 5).map(({ mark }) => mark.status)).toEqual(['justified', 'present', 'absent']);
+    expect(closed.roster.slice(2, 5).map(({ mark }) => mark.status)).toEqual([
+      'justified',
+      'present',
+      'absent',
+    ]);
   });
 
   test('saves a logbook entry, emoji included', async () => {
@@ -115,12 +131,72 @@ describe('a teacher', () => {
     await type('Activities', 'Worked examples');
     await press('Save');
     await waitFor(async () =>
-      expect(JSON.stringify(await demo.teacher.get(`/logbook?sectionId=${sectionId}`))).toContain('cadena 🧮'),
+      expect(JSON.stringify(await demo.teacher.get(`/logbook?sectionId=${sectionId}`))).toContain(
+        'cadena 🧮',
+      ),
     );
     await openCourse();
     await press('Logbook');
     expect(await see('Regla de la cadena 🧮')).toBeVisible();
   });
+});
+
+describe('on a phone', () => {
+  const openBlock = async (path = '') => launch('teacher', `blocks/${(await todaysBlock(1)).id}${path}`);
+  const page = () => screen.UNSAFE_getAllByProps({ role: 'main' }).at(-1);
+
+  test('a screen keeps clear of the notch and the home bar, and sits right on the keyboard', async () => {
+    await openBlock('/logbook');
+    await control('Topic');
+    expect(StyleSheet.flatten(page().props.style)).toMatchObject({
+      paddingTop: INSETS.top,
+      paddingBottom: INSETS.bottom,
+    });
+    setKeyboard(true);
+    expect(StyleSheet.flatten(page().props.style).paddingBottom).toBe(0);
+    expect(await control('Save')).toBeVisible();
+  });
+
+  test('the keyboard leaves room for the students found, and goes when a sheet opens', async () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    await openBlock();
+    await press('Manual');
+    await control('Search name or number');
+    setKeyboard(true);
+    expect(screen.queryByLabelText('Add logbook entry')).toBeNull();
+    dismiss.mockClear();
+    await press(/Show history$/);
+    await waitFor(() => expect(dismiss).toHaveBeenCalled());
+    setKeyboard(false);
+    await press('Close');
+    expect(await control('Add logbook entry')).toBeVisible();
+  });
+
+  test("the screen reader says a field's error and a refusal", async () => {
+    const spoken = () =>
+      AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
+    await launch();
+    await type('Institutional username', 'nobody');
+    await press('Sign in');
+    await waitFor(() => expect(spoken().at(-1)).toMatch(/^Password: /));
+    await type('Password', 'wrong');
+    await press('Sign in');
+    await waitFor(() => expect(spoken().at(-1)).toMatch(/username or password/i));
+  });
+
+  if (Platform.OS === 'android') {
+    test('the back button asks before it drops typed text, and closes the question', async () => {
+      await openBlock('/logbook');
+      await type('Topic', 'Half a thought');
+      pressAndroidBack();
+      fireEvent(await control('Discard'), 'requestClose');
+      expect(screen.queryByLabelText('Discard')).toBeNull();
+      expect(await control('Topic')).toHaveDisplayValue('Half a thought');
+      pressAndroidBack();
+      await press('Discard');
+      expect(await see('Hello, Camila')).toBeVisible();
+    });
+  }
 });
 
 describe('an official', () => {
@@ -139,7 +215,9 @@ describe('an official', () => {
   });
 
   test('reads the news', async () => {
-    const item = (await demo.teacher.get('/news')).find(({ sourcePortal }) => sourcePortal === 'Portal académico');
+    const item = (await demo.teacher.get('/news')).find(
+      ({ sourcePortal }) => sourcePortal === 'Portal académico',
+    );
     await launch('official', 'news');
     await pressText(item.title);
     expect(await see('Source: Portal académico')).toBeVisible();

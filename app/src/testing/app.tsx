@@ -1,6 +1,6 @@
 import './screenSetup';
 import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Linking, TurboModuleRegistry } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, TurboModuleRegistry } from 'react-native';
 import { startDemo } from './demo';
 import { device, wipeDevice } from './device';
 
@@ -35,6 +35,7 @@ export function setUpApp() {
   }, 600_000);
   afterEach(() => {
     cleanup();
+    setKeyboard(false);
     expect(complaints.splice(0).filter((text) => !text.startsWith(DRAWERS_WARNING))).toEqual([]);
   });
   afterAll(async () => {
@@ -46,15 +47,13 @@ export function setUpApp() {
 
 /** Starts the app, from a link if a path is given, as that member of staff or as nobody. */
 export async function launch(username, path = '') {
-  const { signIn, signOut, useSession } = require('@/platform/session');
+  const { signIn, signOut } = require('@/platform/session');
   const { App } = require('@/App');
   cleanup();
-  if (useSession.getState().staff?.username !== username) {
-    signOut();
-    require('@/platform/queries/stored').clearQueries();
-    if (username) await signIn({ username, password: 'demo' });
-    require('@/platform/start').restoreData();
-  }
+  signOut();
+  require('@/platform/queries/stored').clearQueries();
+  if (username) await signIn({ username, password: 'demo' });
+  require('@/platform/start').restoreData();
   Linking.getInitialURL.mockResolvedValue(path ? `universitystaff://app/${path}` : null);
   render(<App />);
 }
@@ -69,4 +68,12 @@ export const pressText = async (text) => fireEvent.press(await see(text));
 
 export const type = async (label, text) => fireEvent.changeText(await control(label), text);
 
-export const setAppState = (state) => act(() => [...appStateListeners].forEach((listener) => listener(state)));
+export const setAppState = (state) =>
+  act(() => [...appStateListeners].forEach((listener) => listener(state)));
+
+export function setKeyboard(isOpen) {
+  const endCoordinates = { screenX: 0, screenY: isOpen ? 500 : 800, width: 390, height: isOpen ? 300 : 0 };
+  act(() => DeviceEventEmitter.emit(isOpen ? 'keyboardDidShow' : 'keyboardDidHide', { endCoordinates }));
+}
+
+export const pressAndroidBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));

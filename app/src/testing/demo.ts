@@ -46,6 +46,8 @@ export async function startDemo() {
     teacher: api(url, token),
     moveClock: (now) => anonymous.put('/demo/clock', { now: new Date(now).toISOString() }),
     checkIn: (studentId, code) =>
-      api(url, studentTokens(STUDENT_SECRET).sign({ sub: studentId }, 3_600_000)).post('/student/check-in', { code }),
+      api(url, studentTokens(STUDENT_SECRET).sign({ sub: studentId }, 3_600_000)).post('/student/check-in', {
+        code,
+      }),
   };
 }

@@ -3,6 +3,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { radius, size, space, type Tone, tones } from './theme';
 import { Touchable } from './Touchable';
+import { useSpokenError } from './useSpokenError';
 
 const toneIcons: Record<Tone, IconName> = {
   success: 'checkmark-circle',
@@ -25,6 +26,8 @@ interface Props {
 
 export function Notice({ message, tone = 'neutral', icon = toneIcons[tone], onPress, action }: Props) {
   const { text, fill, border } = tones[tone];
+  const isError = tone === 'danger' && !onPress;
+  useSpokenError(isError && message);
   const style = [styles.notice, { backgroundColor: fill, borderColor: border }];
   const content = (
     <>
@@ -43,7 +46,7 @@ export function Notice({ message, tone = 'neutral', icon = toneIcons[tone], onPr
     );
   }
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={style}>
+    <View role={isError ? 'alert' : 'status'} aria-live={isError ? undefined : 'polite'} style={style}>
       {content}
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>

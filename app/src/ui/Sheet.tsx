@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
@@ -22,6 +22,10 @@ export interface SheetProps {
 export function Sheet({ visible, title, message, onClose, children, footer }: SheetProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  // KeyboardAvoidingView does not see a keyboard that was open before it, which would cover the buttons.
+  useEffect(() => {
+    if (visible && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [visible]);
   return (
     <Modal
       transparent

@@ -1,6 +1,7 @@
 import { InputBox, type InputBoxProps } from './InputBox';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useSpokenError } from './useSpokenError';
 
 interface Props extends Omit<InputBoxProps, 'invalid'> {
   label: string;
@@ -12,6 +13,7 @@ interface Props extends Omit<InputBoxProps, 'invalid'> {
 
 export function TextField({ label, error, limit, ...input }: Props) {
   const { length } = input.value;
+  useSpokenError(error && `${label}: ${error}`);
   return (
     <Stack gap="xs">
       <Row spread>

@@ -31,3 +31,5 @@ export * from './theme';
 export * from './Touchable';
 export * from './Wordmark';
 export * from './useAppFonts';
+export { useKeyboardOpen } from './useKeyboardOpen';
+export { useSpokenError } from './useSpokenError';

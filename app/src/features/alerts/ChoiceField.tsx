@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row, Stack, Text } from '@/ui';
+import { Row, Stack, Text, useSpokenError } from '@/ui';
 
 interface Props {
   label: string;
@@ -10,6 +10,7 @@ interface Props {
 }
 
 export function ChoiceField({ label, role = 'radiogroup', error, children }: Props) {
+  useSpokenError(error);
   return (
     <Stack>
       <Text variant="label">{label}</Text>

@@ -5,7 +5,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { useCourse } from '@/features/courses/queries';
 import { useFormat } from '@/platform/format';
 import { dotted } from '@/platform/text';
-import { BlockStateBadge, DetailHeader, Empty, Screen, Segments } from '@/ui';
+import { BlockStateBadge, DetailHeader, Empty, Screen, Segments, useKeyboardOpen } from '@/ui';
 import { BlockFooter } from './components/BlockFooter';
 import { BlockLoader } from './components/BlockLoader';
 import { BulkMarking } from './components/BulkMarking';
@@ -33,6 +33,7 @@ function Block({ isLive }: { isLive: boolean }) {
   const { block } = useBlock();
   const { view, show, startCode, isStartingCode } = useMode();
   const tools = useManualTools();
+  const isTyping = useKeyboardOpen();
   const header = (
     <DetailHeader
       title={useCourse(block.sectionId).data?.name ?? t('attendance.title')}
@@ -53,7 +54,8 @@ function Block({ isLive }: { isLive: boolean }) {
       </Screen>
     );
   }
-  const footer = (
+  // On a small phone, the keyboard and the footer together leave no room for the students found.
+  const footer = !isTyping && (
     <>
       {view === 'manual' && <BulkMarking tools={tools} />}
       <BlockFooter />

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 import { useCourse } from '@/features/courses/queries';
@@ -14,6 +14,7 @@ import { colors, IconButton, ProgressBar, Row, size, space, Stack, Text } from '
 import { BlockLoader } from './components/BlockLoader';
 import { CodeText } from './components/CodeText';
 import { NoCode } from './components/NoCode';
+import { WholeWindow } from './components/WholeWindow';
 import { openBlock } from './data/blockActions';
 import { useRegister } from './data/registerStore';
 import { useCountdown } from './useCountdown';
@@ -46,14 +47,7 @@ function Projector({ isLive }: { isLive: boolean }) {
   const large = { fontSize: Math.max(20, width / 24), lineHeight: Math.max(26, width / 19) };
 
   return (
-    // A modal escapes the column that holds the app in a wide browser.
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={t('attendance.code.project')}
-      onRequestClose={() => navigation.goBack()}
-    >
+    <WholeWindow label={t('attendance.code.project')} onClose={() => navigation.goBack()}>
       <StatusBar hidden />
       <View
         style={[
@@ -98,7 +92,7 @@ function Projector({ isLive }: { isLive: boolean }) {
           {isLive ? t('attendance.count.ofRoster', counts) : t('attendance.reconnecting')}
         </Text>
       </View>
-    </Modal>
+    </WholeWindow>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { sectionLabel } from '@/features/courses/course';
 import { useCourse } from '@/features/courses/queries';
 import { searchFor } from '@/platform/text';
-import { Chips, List, SearchField } from '@/ui';
+import { Chips, List, SearchField, useKeyboardOpen } from '@/ui';
 import type { Student } from '../data/register';
 import { useBlock, useRegister } from '../data/registerStore';
 import { EVERY_SECTION, type ManualTools } from '../useManualTools';
@@ -27,6 +27,7 @@ export function ManualMode({ tools }: { tools: ManualTools }) {
   const shown = students.filter(
     (student) => tools.isInSection(student) && matches(student.name, student.studentId),
   );
+  const isTyping = useKeyboardOpen();
   const canMark = !refusal('mark');
 
   const header = (
@@ -46,8 +47,8 @@ export function ManualMode({ tools }: { tools: ManualTools }) {
           ]}
         />
       )}
-      <CountBadges />
-      {canMark && block.state !== 'closed' && <CopyPrevious onCopied={tools.setBulkChange} />}
+      {!isTyping && <CountBadges />}
+      {!isTyping && canMark && block.state !== 'closed' && <CopyPrevious onCopied={tools.setBulkChange} />}
     </>
   );
   const empty = students.length > 0 ? 'noMatch' : 'noStudents';
