@@ -1,7 +1,7 @@
+import { FieldError } from './FieldError';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { useSpokenError } from './useSpokenError';
 
 interface Props extends Omit<InputBoxProps, 'invalid'> {
   label: string;
@@ -13,7 +13,6 @@ interface Props extends Omit<InputBoxProps, 'invalid'> {
 
 export function TextField({ label, error, limit, ...input }: Props) {
   const { length } = input.value;
-  useSpokenError(error && `${label}: ${error}`);
   return (
     <Stack gap="xs">
       <Row spread>
@@ -25,11 +24,7 @@ export function TextField({ label, error, limit, ...input }: Props) {
         )}
       </Row>
       <InputBox aria-label={label} invalid={Boolean(error)} {...input} />
-      {error ? (
-        <Text variant="metaStrong" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError label={label} message={error} />
     </Stack>
   );
 }

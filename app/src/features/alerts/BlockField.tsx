@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/platform/format';
 import { capitalize, dotted } from '@/platform/text';
-import { BlockStateBadge, Empty, Icon, ListRow, Sheet, Stack, Text } from '@/ui';
+import { BlockStateBadge, Empty, FieldError, Icon, ListRow, Sheet, Stack, Text } from '@/ui';
 
 interface Props {
   blocks: Block[];
@@ -35,11 +35,7 @@ export function BlockField({ blocks, chosen, isMissing, onChange }: Props) {
         trailing={<Icon name="chevron-down" color="muted" />}
         onPress={() => setIsOpen(true)}
       />
-      {isMissing && (
-        <Text variant="metaStrong" color="danger" role="alert">
-          {t('alerts.chooseBlock')}
-        </Text>
-      )}
+      <FieldError label={t('alerts.block')} message={isMissing && t('alerts.chooseBlock')} />
       <Sheet visible={isOpen} title={t('alerts.block')} onClose={() => setIsOpen(false)}>
         {blocks.length === 0 && <Empty icon="calendar-outline" title={t('alerts.noBlocks')} />}
         {blocks.map((block) => (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row, Stack, Text, useSpokenError } from '@/ui';
+import { FieldError, Row, Stack, Text } from '@/ui';
 
 interface Props {
   label: string;
@@ -10,18 +10,13 @@ interface Props {
 }
 
 export function ChoiceField({ label, role = 'radiogroup', error, children }: Props) {
-  useSpokenError(error);
   return (
     <Stack>
       <Text variant="label">{label}</Text>
       <Row wrap style={styles.choices} role={role} aria-label={label}>
         {children}
       </Row>
-      {error ? (
-        <Text variant="metaStrong" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError label={label} message={error} />
     </Stack>
   );
 }
