@@ -11,7 +11,7 @@ import {
   setUpApp,
   type,
 } from './testing/app';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { create } from 'axios';
 import { File } from 'expo-file-system';
 import { openURL } from 'expo-linking';
@@ -194,6 +194,28 @@ describe('on a phone', () => {
       expect(await control('Topic')).toHaveDisplayValue('Half a thought');
       pressAndroidBack();
       await press('Discard');
+      expect(await see('Hello, Camila')).toBeVisible();
+    });
+
+    test('the back button closes the drawer, then leads Home', async () => {
+      await launch('teacher', 'settings');
+      await press('More sections');
+      // The drawer is revealed by an animation, which does not run here.
+      const entry = () => screen.getByLabelText('Outreach', { includeHiddenElements: true });
+      // It reports its opening a turn later, which would undo an instant press.
+      await act(() => new Promise((turn) => setTimeout(turn)));
+      expect(entry()).toBeEnabled();
+      pressAndroidBack();
+      expect(await control('Sign out')).toBeVisible();
+      expect(entry()).toBeDisabled();
+      pressAndroidBack();
+      expect(await see('Hello, Camila')).toBeVisible();
+    });
+
+    test('the back button leads Home from a section that a link opened', async () => {
+      await launch('teacher', 'settings');
+      await control('Sign out');
+      pressAndroidBack();
       expect(await see('Hello, Camila')).toBeVisible();
     });
   }
