@@ -15,7 +15,8 @@ const ERROR_TYPE = ' t="e"';
 
 // The reader halves its chunks whenever one takes over 7 ms, and copies every row after each, so a long sheet
 // would take quadratic time. This thread has nothing else to run: with its clock stopped, the chunks keep doubling.
-Date.now = () => 0;
+const startedAt = Date.now();
+Date.now = () => startedAt;
 
 /** Unpacks without keeping anything, since a zip's own account of its sizes can be false. */
 async function survey() {
