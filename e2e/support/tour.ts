@@ -78,6 +78,9 @@ export function tourOf(page: Page, demo: Demo, language: Language, look: Look) {
       await sheet('discarding');
       await tap(logbook.save);
       await expect(page.getByRole('textbox', { name: logbook.topic })).toBeHidden();
+      await stop('saved entry');
+      await back();
+      await expect(button(page, attendance.addLogbookEntry)).toBeVisible();
       await back();
     },
 
@@ -99,10 +102,13 @@ export function tourOf(page: Page, demo: Demo, language: Language, look: Look) {
       await sheet('export');
       await tap(courses.notify);
       await page.getByRole('radio', { name: alerts.categories.cancellation }).click();
+      await tap(alerts.pickBlock);
       await page
-        .getByRole('radio', { name: /\b19\b/ })
+        .getByRole('dialog')
+        .getByRole('button', { name: /\b19\b/ })
         .first()
         .click();
+      await expect(page.getByRole('dialog')).toBeHidden();
       await stop('notify');
       await type(alerts.title, 'Clase suspendida');
       await type(alerts.body, 'La recuperaremos la próxima semana.');
