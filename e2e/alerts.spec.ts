@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { expect, signIn, test } from './support';
+import { expect, signIn, submitSignIn, test } from './support';
+import { expireSession } from './support/session';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
@@ -73,4 +74,23 @@ test('sending needs a connection, and the daily limit keeps the text', async ({
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('10');
   await button(page, 'Keep writing').click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('No class');
+});
+
+test('an alert outlives an expired session, and its summary counts those not reached', async ({
+  page,
+  demo,
+  allowError,
+}) => {
+  allowError(/status of 401/);
+  await demo.anonymous.put('/demo/behaviour/push', { behaviour: 'rejecting' });
+  await write(page, /Ecuaciones Diferenciales/);
+  await expireSession(page);
+  await submitSignIn(page, 'teacher');
+  await button(page, 'Review and send').click();
+  await expect(page.getByRole('dialog')).toContainText('We will make it up next week.');
+  await button(page, 'Send').click();
+  await expect(page.getByRole('status').filter({ hasText: 'Recipients' })).toHaveText(
+    'Recipients25Delivered12Failed13',
+  );
+  await expect(page.getByText('Failed deliveries are tried again for a day.')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, signIn, START, test } from './support';
+import { expect, signIn, START, submitSignIn, test } from './support';
+import { expireSession } from './support/session';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const topic = (page: Page) => page.getByRole('textbox', { name: 'Topic' });
@@ -39,6 +40,9 @@ test('check 8: an entry saved offline is pending, then synced with a reference',
   await setOffline(true);
   await saveAndShowLogbook(page);
   await expect(card(page)).toContainText('Pending');
+  const persisted = await page.evaluate(() => Object.values(localStorage).join());
+  expect(persisted).toContain('Separable equations');
+  expect(persisted, 'names in the queue').not.toContain('Camila');
   await setOffline(false);
   await expect(card(page)).toContainText(/Synced.*Portal reference LC-/);
 });
@@ -93,4 +97,42 @@ test('the editor holds its limits, and asks before it drops text', async ({ page
   await button(page, 'Discard').click();
   await expect(topic(page)).toBeHidden();
   await expect(button(page, 'Add logbook entry')).toBeVisible();
+});
+
+test('text outlives an expired session, and comes back to its author alone', async ({ page, allowError }) => {
+  allowError(/status of 401/);
+  await topic(page).fill('Separable equations');
+  await expireSession(page);
+  expect(await page.evaluate(() => Object.values(localStorage).join())).not.toContain('Separable');
+  await page.reload();
+  await submitSignIn(page, 'coteacher');
+  await expect(page.getByRole('heading', { name: /^Hello/ })).toBeVisible();
+  await expireSession(page);
+
+  await submitSignIn(page, 'teacher');
+  await expect(topic(page)).toHaveValue('Separable equations');
+  await button(page, 'Save').click();
+  await expect(card(page)).toContainText('Synced');
+  await button(page, 'Done').click();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Hello, Camila' })).toBeVisible();
+});
+
+test("a co-teacher reads another's entry, and cannot edit it", async ({ page, demo, allowError }) => {
+  allowError(/status of 401/);
+  const [entry] = await (await demo.as('teacher')).get('/logbook?sectionId=MAT120-1');
+  await expireSession(page);
+  await submitSignIn(page, 'coteacher');
+  await page.getByRole('tab', { name: 'Courses' }).waitFor();
+  await page.goto(`/app/blocks/${entry.blockId}/logbook`);
+  await page.getByRole('button', { name: entry.topic }).click();
+  await expect(page.getByText(entry.activities)).toBeVisible();
+  await expect(page.getByText(entry.authorName)).toBeVisible();
+  await expect(page.getByText('Only its author can edit this entry.')).toBeVisible();
+  await expect(button(page, 'Edit')).toHaveCount(0);
+
+  await page.goto(`/app/blocks/${entry.blockId}/logbook?entryId=${entry.id}`);
+  await expect(topic(page)).toHaveValue(entry.topic);
+  await expect(topic(page)).not.toBeEditable();
+  await expect(button(page, 'Save')).toBeDisabled();
 });

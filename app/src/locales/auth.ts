@@ -10,7 +10,7 @@ export const auth = wording(
     usernameMissing: 'Enter your username',
     passwordMissing: 'Enter your password',
     connectionNeeded: 'Connection needed for first sign-in',
-    expired: 'Your session has expired. Sign in again; anything waiting to be sent is kept.',
+    expired: 'Your session has expired. Sign in again; what you wrote or marked is kept.',
   },
   {
     signIn: 'Iniciar sesión',
@@ -21,6 +21,6 @@ export const auth = wording(
     usernameMissing: 'Escribe tu usuario',
     passwordMissing: 'Escribe tu contraseña',
     connectionNeeded: 'Se requiere conexión para el primer inicio de sesión',
-    expired: 'Tu sesión expiró. Inicia sesión de nuevo; lo que estaba por enviarse se conserva.',
+    expired: 'Tu sesión expiró. Inicia sesión de nuevo; lo que escribiste o marcaste se conserva.',
   },
 );

@@ -1,5 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
+import { useReopenDrafts } from '@/features/auth';
 import { EventsScreen } from '@/features/events';
 import { LinksScreen } from '@/features/links';
 import { MapScreen } from '@/features/map';
@@ -15,6 +16,7 @@ const Drawer = createDrawerNavigator<DrawerParams>();
 
 export function MainDrawer() {
   const { t } = useTranslation();
+  useReopenDrafts();
   return (
     <Drawer.Navigator
       drawerContent={(props) => <DrawerMenu {...props} />}

@@ -16,7 +16,7 @@ import { useAlertDraft } from './useAlertDraft';
 export function AlertForm({ course, blockId }: { course: Course; blockId?: string }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const { draft, change, taught, blocks, block, parsed, sending } = useAlertDraft(course, blockId);
+  const { draft, change, taught, blocks, block, parsed, sending, isUnsent } = useAlertDraft(course, blockId);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const titleField = useRef<TextInput>(null);
@@ -119,7 +119,7 @@ export function AlertForm({ course, blockId }: { course: Course; blockId?: strin
       >
         <AlertSummary {...summary} />
       </ConfirmSheet>
-      <DiscardGuard active={draft.title !== '' || draft.body !== ''} />
+      <DiscardGuard active={isUnsent} />
     </Screen>
   );
 }

@@ -1,36 +1,43 @@
 import { useMutation } from '@tanstack/react-query';
 import { AlertInput } from '@university-staff/core/alerts';
-import { use, useState } from 'react';
+import { use } from 'react';
+import { useDraft, useKeepDraft } from '@/features/auth';
 import type { Course } from '@/features/courses/course';
 import { useBlocks } from '@/features/courses/queries';
 import { useToday } from '@/platform/clock';
 import { newUuid } from '@/platform/uuid';
 import { NotifierContext } from './notifier';
 
+interface Draft extends AlertInput {
+  /** By content. The server answers a known id with its first alert, so a retry keeps its id and an edit does not. */
+  triedIds: Record<string, string>;
+}
+
 /** The alert being written, what it may be sent to, and its sending. */
 export function useAlertDraft(course: Course, blockId: string | undefined) {
   const today = useToday();
   const notifier = use(NotifierContext);
   const taught = course.sections.filter(({ teaches }) => teaches);
-  const [draft, setDraft] = useState<AlertInput>(() => ({
+  const [draft, change] = useDraft<Draft>(() => ({
     id: newUuid(),
     category: blockId ? 'cancellation' : 'block_change',
     title: '',
     body: '',
     sectionIds: taught.map(({ id }) => id),
     blockId,
+    triedIds: {},
   }));
 
-  // The server answers a known id with its first alert, so an id goes with exactly one content.
-  const [idsByContent] = useState(() => new Map<string, string>());
   const sending = useMutation({
     mutationFn(alert: AlertInput) {
       const content = JSON.stringify({ ...alert, sectionIds: [...alert.sectionIds].sort() });
-      const id = idsByContent.get(content) ?? newUuid();
-      idsByContent.set(content, id);
+      const id = draft.triedIds[content] ?? newUuid();
+      change({ triedIds: { ...draft.triedIds, [content]: id } });
       return notifier.send({ ...alert, id });
     },
   });
+  const isUnsent = !sending.isSuccess && (draft.title !== '' || draft.body !== '');
+  useKeepDraft(draft, isUnsent);
 
   // A cancelled block stays on offer, since a merged section's own teacher has still to tell it.
   const blocks = (useBlocks().data ?? []).filter(
@@ -44,11 +51,12 @@ export function useAlertDraft(course: Course, blockId: string | undefined) {
 
   return {
     draft,
-    change: (fields: Partial<AlertInput>) => setDraft((before) => ({ ...before, ...fields })),
+    change,
     taught,
     blocks,
     block,
     parsed: AlertInput.safeParse({ ...draft, blockId: block?.id }),
     sending,
+    isUnsent,
   };
 }

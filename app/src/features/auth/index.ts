@@ -1,1 +1,2 @@
+export { useDraft, useKeepDraft, useReopenDrafts } from './drafts';
 export { SignInScreen } from './SignInScreen';

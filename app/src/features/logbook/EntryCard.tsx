@@ -1,14 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { canEditEntry } from '@university-staff/core/logbook';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
-import { useStaff } from '@/platform/session';
 import { capitalize, dotted } from '@/platform/text';
 import { Badge, Button, Card, colors, ConfirmSheet, Icon, Row, space, Stack, Text, Touchable } from '@/ui';
-import { logbookQueue, type ShownEntry } from './entries';
+import type { ShownEntry } from './entries';
+import { logbookQueue } from './queue';
+import { useEditLock } from './useEditLock';
 
 const stateLooks = {
   pending: { tone: 'neutral', icon: 'time-outline' },
@@ -20,7 +19,7 @@ export function EntryCard({ entry }: { entry: ShownEntry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const canEdit = canEditEntry(entry, useStaff().id, useNow());
+  const lock = useEditLock(entry);
   const [isOpen, setIsOpen] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { id, block, syncState } = entry;
@@ -61,10 +60,10 @@ export function EntryCard({ entry }: { entry: ShownEntry }) {
               </Stack>
             ))}
           <Text variant="meta">{dotted(`${block.start}–${block.end}`, entry.authorName)}</Text>
-          {canEdit ? (
-            <Button variant="light" icon="create-outline" label={t('logbook.edit')} onPress={edit} />
+          {lock ? (
+            <Text variant="meta">{lock}</Text>
           ) : (
-            <Text variant="meta">{t('logbook.locked')}</Text>
+            <Button variant="light" icon="create-outline" label={t('logbook.edit')} onPress={edit} />
           )}
           {entry.isRefused && (
             <Button

@@ -1,3 +1,4 @@
-export { prefetch, queueSender } from './entries';
+export { prefetch } from './entries';
 export { LogbookEditorScreen } from './LogbookEditorScreen';
 export { LogbookList } from './LogbookList';
+export { queueSender } from './queue';

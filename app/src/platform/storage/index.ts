@@ -4,7 +4,7 @@ import { deviceShelf } from './shelves';
 
 export { readSecret, writeSecret } from './secret';
 export { ignoreFailure, parseStored, type ShelfChanges } from './shelf';
-export { deviceShelf, personalShelf, queueShelf } from './shelves';
+export { deviceShelf, draftShelf, personalShelf, queueShelf } from './shelves';
 
 const stateStorage = (shelf: Shelf): StateStorage => ({
   getItem: (key) => shelf.get(key),

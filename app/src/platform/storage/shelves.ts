@@ -46,3 +46,4 @@ const sqliteShelf = (shelf: string): Shelf => ({
 export const deviceShelf = sqliteShelf('device');
 export const personalShelf = sqliteShelf('personal');
 export const queueShelf = sqliteShelf('queue');
+export const draftShelf = sqliteShelf('draft');

@@ -57,3 +57,4 @@ export const deviceShelf = browserShelf('localStorage', 'device');
 // The browser may be a classroom's, so what names people ends with the tab.
 export const personalShelf = browserShelf('sessionStorage', 'personal');
 export const queueShelf = browserShelf('localStorage', 'queue');
+export const draftShelf = browserShelf('sessionStorage', 'draft');

@@ -3,7 +3,7 @@ import { refusal } from '@/testing/fakeServer';
 import { setUpPhone, until } from '@/testing/phone';
 
 const phone = setUpPhone(() => {
-  const { logbookQueue } = require('./entries');
+  const { logbookQueue } = require('./queue');
   return { logbookQueue, senders: [logbookQueue.sender] };
 });
 

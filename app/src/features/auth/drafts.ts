@@ -1,0 +1,60 @@
+// An expired session takes every screen away. What was being typed waits here for the same person to sign in.
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useSession, useStaff } from '@/platform/session';
+import { draftShelf, ignoreFailure, parseStored } from '@/platform/storage';
+
+interface Screen {
+  name: string;
+  params?: object;
+}
+
+interface KeptDraft<Draft = unknown> {
+  screen: Screen;
+  draft: Draft;
+  /** A screen that no longer loads is not forced on its owner a second time. */
+  wasReopened?: boolean;
+}
+
+const prefixOf = (staffId: string) => `${encodeURIComponent(staffId)}/`;
+const keyOf = (staffId: string, { name, params }: Screen) =>
+  prefixOf(staffId) + JSON.stringify([name, params]);
+
+const keep = (staffId: string, kept: KeptDraft) =>
+  draftShelf.write({ [keyOf(staffId, kept.screen)]: JSON.stringify(kept) }).catch(ignoreFailure);
+
+/** A form's state. It starts from what `useKeepDraft` kept for this person on this screen, if anything. */
+export function useDraft<Draft>(blank: () => Draft) {
+  const key = keyOf(useStaff().id, useRoute());
+  const [draft, setDraft] = useState(
+    () => parseStored<KeptDraft<Draft>>(draftShelf.get(key))?.draft ?? blank(),
+  );
+  useEffect(() => void draftShelf.write({ [key]: null }).catch(ignoreFailure), [key]);
+  const change = (fields: Partial<Draft>) => setDraft((before) => ({ ...before, ...fields }));
+  return [draft, change] as const;
+}
+
+/** Keeps the draft if the session expires while it is unsaved. */
+export function useKeepDraft(draft: unknown, isUnsaved: boolean) {
+  const { id } = useStaff();
+  const { name, params } = useRoute();
+  useEffect(() => {
+    if (!isUnsaved) return;
+    return useSession.subscribe(({ endedBecause }) => {
+      if (endedBecause === 'expired') void keep(id, { screen: { name, params }, draft });
+    });
+  }, [id, name, params, draft, isUnsaved]);
+}
+
+/** Takes a person who has signed in again back to what they were writing. */
+export function useReopenDrafts() {
+  const { id } = useStaff();
+  const navigation = useNavigation();
+  useEffect(() => {
+    for (const kept of draftShelf.values(prefixOf(id)).map(parseStored<KeptDraft>)) {
+      if (!kept || kept.wasReopened) continue;
+      void keep(id, { ...kept, wasReopened: true });
+      navigation.dispatch(StackActions.push(kept.screen.name, kept.screen.params));
+    }
+  }, [id, navigation]);
+}
