@@ -6,7 +6,7 @@ const CONNECTIONS = 32;
 const MAX_TRIES = 1200;
 
 /** Repeats a call through outages, as a phone does, and gives its first reply below 500. */
-export async function persist(call, failures = new Set()) {
+async function persist(call, failures = new Set()) {
   for (let tries = 0; tries < MAX_TRIES; tries++) {
     const reply = await call().catch(() => undefined);
     if (reply?.status < 500) return reply;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Day, Id, requiredText, route } from '../contract';
 
-export const StaffRole = z.enum(['academic', 'official']);
+const StaffRole = z.enum(['academic', 'official']);
 export type StaffRole = z.infer<typeof StaffRole>;
 
 export const Staff = z

@@ -3,7 +3,7 @@ import { Day, Instant, route, Time } from '../contract';
 
 export const BlockNo = z.int().min(1).max(9);
 
-export const BlockTime = z.object({ blockNo: BlockNo, start: Time, end: Time }).meta({ id: 'BlockTime' });
+const BlockTime = z.object({ blockNo: BlockNo, start: Time, end: Time }).meta({ id: 'BlockTime' });
 export type BlockTime = z.infer<typeof BlockTime>;
 
 export const University = z
@@ -18,7 +18,7 @@ export const University = z
   .meta({ id: 'University' });
 export type University = z.infer<typeof University>;
 
-export const Holiday = z.object({ date: Day, localName: z.string() }).meta({ id: 'Holiday' });
+const Holiday = z.object({ date: Day, localName: z.string() }).meta({ id: 'Holiday' });
 export type Holiday = z.infer<typeof Holiday>;
 
 export const universityRoutes = {

@@ -3,7 +3,7 @@ import type { Context } from './context';
 import { Refusal } from './errors';
 
 export const MAX_FAILED_ATTEMPTS = 10;
-export const ATTEMPT_WINDOW = 10 * MINUTE;
+const ATTEMPT_WINDOW = 10 * MINUTE;
 
 interface Attempt {
   kind: 'staff' | 'admin';

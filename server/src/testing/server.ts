@@ -17,7 +17,7 @@ async function administer(statement) {
 }
 
 /** An empty PostgreSQL database, dropped after the file's tests. Call it at a file's top level. */
-export async function scratchDatabase() {
+async function scratchDatabase() {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`CREATE DATABASE ${name}`);
   // A university's database is often set to its own zone, which must change nothing.

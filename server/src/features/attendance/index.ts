@@ -15,10 +15,10 @@ import { issueCode, openBlock } from './opening';
 import { createPace } from './pace';
 import { createWatcher } from './watcher';
 
-export { findBlock, lockBlock, sectionsOfTeacher, type StoredBlock } from './blocks';
+export { lockBlock, sectionsOfTeacher, type StoredBlock } from './blocks';
 export { cancelBlock } from './closing';
 export { blocksOfSections, incompleteBlocks, tallyBlocks } from './listing';
-export { addMarkedStudents, inNameOrder, studentsOf, type Students } from './students';
+export { addMarkedStudents, inNameOrder, type Students } from './students';
 
 type BlockCall = StaffCaller & { params: { id: string } };
 
