@@ -15,9 +15,9 @@ import { issueCode, openBlock } from './opening';
 import { createPace } from './pace';
 import { createWatcher } from './watcher';
 
-export { lockBlock, sectionsOfTeacher, type StoredBlock } from './blocks';
+export { lockBlock, sectionsOfTeacher } from './blocks';
 export { cancelBlock } from './closing';
-export { blocksOfSections, incompleteBlocks, tallyBlocks } from './listing';
+export { blocksOfSections, incompleteBlocks, tallyBlocks, type TalliedBlock } from './listing';
 export { addMarkedStudents, inNameOrder, type Students } from './students';
 
 type BlockCall = StaffCaller & { params: { id: string } };

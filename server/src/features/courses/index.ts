@@ -2,7 +2,8 @@ import { courseRoutes as routes } from '@university-staff/core/courses';
 import type { Feature } from '../../platform/context';
 import { handle, type Call, type StaffCaller } from '../../platform/http/endpoint';
 import { toRegister } from './register';
-import { readCourse, readReport } from './report';
+import { readReport } from './report';
+import { readRoster } from './roster';
 import { courseOf, sectionsOfStaff, termsOfTeacher } from './sections';
 import { toCsv, toXlsx } from './spreadsheets';
 
@@ -21,7 +22,7 @@ export const courses: Feature = (context) => {
     endpoints: [
       handle(routes.terms, ({ staff }) => termsOfTeacher(sql, staff.id)),
       handle(routes.sections, ({ staff, query }) => sectionsOfStaff(context, staff.id, query.term)),
-      handle(routes.roster, async (call) => (await readCourse(context, await find(call))).students),
+      handle(routes.roster, async (call) => readRoster(context, await find(call))),
       handle(routes.attendance, async (call) => readReport(context, await find(call))),
       handle(routes.registerCsv, async (call) => toCsv(await register(call))),
       handle(routes.registerXlsx, async (call) => toXlsx(await register(call))),

@@ -33,12 +33,10 @@ const WORDS = {
   },
 };
 
-export type Cell = string | number | null;
-
 export interface Register {
   fileName: string;
   header: string[];
-  rows: Cell[][];
+  rows: (string | number | null)[][];
 }
 
 /** A row for each student and a column for each block. A heading names any state that keeps it out of the totals. */
