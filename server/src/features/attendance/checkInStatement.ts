@@ -16,7 +16,8 @@ export type Verdict =
 
 // The only place where check-ins are judged. Locking the blocks, in id order, makes a check-in that races
 // with Close or Regenerate see their result. A check-in takes a student's place only where no mark stands;
-// one that is outranked still leaves its time, which core's `applyChange` weighs against a late clearing.
+// one that is outranked still leaves its time, which core's `applyChange` weighs against a late clearing,
+// and a student's first device, which can flag a classmate and so also wakes live rosters.
 const CHECK_IN = {
   name: 'check_in',
   timeout: 10 * SECOND,
@@ -57,14 +58,19 @@ const CHECK_IN = {
         revision = CASE WHEN mark.status IS NULL THEN excluded.revision ELSE mark.revision END
       RETURNING student_id, status, revision
     ), verdict AS MATERIALIZED (
-      SELECT position, student_id, block_id, refusal, status, written.revision <> judged.revision AS duplicate
+      SELECT position, student_id, device_id, block_id, refusal, status,
+        written.revision <> judged.revision AS duplicate
       FROM judged LEFT JOIN written USING (student_id)
     ), logged AS (
       INSERT INTO mark_changes (block_id, student_id, status, source, author_id, marked_at)
       SELECT block_id, student_id, status, 'code', student_id, $4 FROM verdict WHERE NOT duplicate
     ), revised AS (
       UPDATE blocks SET revision = revision + 1
-      WHERE id = ANY(ARRAY(SELECT DISTINCT block_id FROM verdict WHERE NOT duplicate))
+      WHERE id = ANY(ARRAY(
+        SELECT DISTINCT block_id FROM verdict
+        WHERE NOT duplicate OR (duplicate AND device_id IS NOT NULL
+          AND (SELECT device_id FROM marks WHERE block_id = verdict.block_id AND student_id = verdict.student_id) IS NULL)
+      ))
     ), counted AS (
       INSERT INTO failed_attempts (kind, subject, failed_at)
       SELECT 'code', student_id, $4 FROM verdict WHERE refusal IN ('unknown_code', 'not_enrolled')

@@ -12,6 +12,7 @@ import {
 import { toInstant } from '@university-staff/core/calendar';
 import type { Sql } from '../../platform/database/types';
 import { requireAllowed, reviseBlock, revisionOf, type StoredBlock } from './blocks';
+import { logStandingCheckIns } from './history';
 import {
   automaticChange,
   readMarks,
@@ -107,6 +108,8 @@ export async function saveMarks(
     const opens = blockStateAt(block, now) === 'scheduled';
     revised = await reviseBlock(sql, block, opens ? { state: 'open' } : {}, now);
     await writeMarks(sql, revised, { authorId, marks: [...changed.values()], log });
+    const checkedIn = studentIds.filter((studentId) => changed.get(studentId)?.source === 'code');
+    if (checkedIn.length > 0) await logStandingCheckIns(sql, block.id, checkedIn);
   }
   return {
     state: blockStateAt(revised, now),

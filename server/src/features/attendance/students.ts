@@ -37,7 +37,9 @@ export async function addMarkedStudents(sql: Sql, students: Students, markedIds:
   for (const row of rows) students.set(row.studentId, { ...row, enrolments: [] });
 }
 
+/** A comma sorts after a space and a tab before it, which puts "Soto, Ana" ahead of "Soto Álvarez, Ana". */
 export const inNameOrder = (students: Students) =>
-  [...students.values()].sort(
-    (a, b) => inSpanishOrder(a.name, b.name) || (a.studentId < b.studentId ? -1 : 1),
-  );
+  [...students.values()]
+    .map((student) => ({ student, key: student.name.replace(', ', '\t') }))
+    .sort((a, b) => inSpanishOrder(a.key, b.key) || (a.student.studentId < b.student.studentId ? -1 : 1))
+    .map(({ student }) => student);
