@@ -1,4 +1,5 @@
 import { parse as parseQuery } from 'node:querystring';
+import { promisify } from 'node:util';
 import compression from 'compression';
 import express, { type IRouter, type RequestHandler } from 'express';
 import type { z } from 'zod';
@@ -6,7 +7,7 @@ import { Refusal } from '../errors';
 import type { Content, Endpoint, Guards } from './endpoint';
 import { sendJson } from './send';
 
-const readJson = express.json({ limit: '1mb' });
+const readJson = promisify(express.json({ limit: '1mb' }));
 // A roster shrinks to a tenth, which matters on a hall's Wi-Fi.
 const compress = compression({ level: 1, threshold: '4kb' });
 
@@ -24,6 +25,7 @@ function answer({ route, handler }: Endpoint, guards: Guards): RequestHandler {
   return async (request, response) => {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
     const caller = await guard(token);
+    if (route.body) await readJson(request, response);
     const input = {
       params: route.params && parseInput(route.params, request.params),
       query: route.query && parseInput(route.query, parseQuery(request.url.replace(/^[^?]*\??/, ''))),
@@ -43,8 +45,7 @@ function answer({ route, handler }: Endpoint, guards: Guards): RequestHandler {
 
 export function mountEndpoints(router: IRouter, endpoints: readonly Endpoint[], guards: Guards) {
   for (const endpoint of endpoints) {
-    const { method, path, access, body } = endpoint.route;
-    const before = [...(access === 'student' ? [] : [compress]), ...(body ? [readJson] : [])];
-    router[method](path, ...before, answer(endpoint, guards));
+    const { method, path, access } = endpoint.route;
+    router[method](path, access === 'student' ? [] : [compress], answer(endpoint, guards));
   }
 }
