@@ -20,10 +20,11 @@ async function administer(statement) {
 async function scratchDatabase() {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`CREATE DATABASE ${name}`);
-  // A university's database is often set to its own zone, which must change nothing.
+  // A university's database is often set to its own zone, and its address may hold options. Neither may matter.
   await administer(`ALTER DATABASE ${name} SET timezone = 'America/Santiago'`);
   afterAll(() => administer(`DROP DATABASE ${name} WITH (FORCE)`));
-  return Object.assign(new URL(postgresUrl), { pathname: name }).href;
+  return Object.assign(new URL(postgresUrl), { pathname: name, search: 'options=-c%20search_path%3Dpublic' })
+    .href;
 }
 
 export const studentToken = (studentId) => studentTokens(STUDENT_SECRET).sign({ sub: studentId }, 3_600_000);

@@ -21,6 +21,7 @@ const sqlOn =
   };
 
 const CONNECTIONS = 10;
+const CONNECT_TIMEOUT = 5000;
 const MAX_WAITING = 2000;
 
 /** Past this many calls waiting for a connection, a quick refusal serves callers better than a place in line. */
@@ -38,18 +39,27 @@ async function withClient<Result>(pool: pg.Pool, work: (client: pg.PoolClient) =
   }
 }
 
+// On a database set to a local zone, Prisma's adapter would store instants hours off. These are not sent as
+// start-up options, which `options` in the URL would replace and a pooler may refuse.
+const SESSION_SETTINGS = {
+  text: "SET timezone = 'UTC'; SET datestyle = 'ISO'; SET jit = off",
+  query_timeout: CONNECT_TIMEOUT,
+};
+
+async function prepareConnection(client: pg.ClientBase) {
+  // A connection that breaks emits an error, which would end the process if nothing listened.
+  await client.on('error', () => undefined).query(SESSION_SETTINGS);
+}
+
 function createPool(url: string, max: number, log: Logger) {
   const pool = new pg.Pool({
     max,
     connectionString: url,
-    // On a database set to a local zone, Prisma's adapter would store instants hours off.
-    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
-    connectionTimeoutMillis: 5000,
+    onConnect: prepareConnection,
+    connectionTimeoutMillis: CONNECT_TIMEOUT,
     keepAlive: true,
   });
-  // A connection that breaks emits an error, which would end the process if nothing listened.
   pool.on('error', (error) => log.warn({ cause: error.message }, 'Lost a database connection'));
-  pool.on('connect', (client) => client.on('error', () => undefined));
   return pool;
 }
 
