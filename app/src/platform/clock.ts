@@ -25,6 +25,10 @@ export function recordServerTime(serverTime: number, sentAt: number, receivedAt:
   if (offset !== known) clockStore.setState({ offset });
 }
 
+/** Runs `listener` when a reply shows that the phone's clock was set back, or the server's forward. */
+export const onClockSetBack = (listener: () => void) =>
+  clockStore.subscribe(({ offset }, previous) => offset - previous.offset > MINUTE && listener());
+
 /** The university's date and time at an instant. */
 export const wallClock = (instant: number | string) =>
   wallClockAt(new Date(instant).getTime(), universityStore.getState().university?.utcOffsets ?? []);

@@ -1,6 +1,7 @@
 import { attendanceRoutes } from '@university-staff/core/attendance';
 import { MINUTE } from '@university-staff/core/calendar';
 import { courseRoutes } from '@university-staff/core/courses';
+import { universityRoutes } from '@university-staff/core/university';
 import { lostReply, portalPage, refusal, silence } from '@/testing/fakeServer';
 import { setUpPhone, until } from '@/testing/phone';
 
@@ -56,6 +57,35 @@ test('silence times out, and a probe finds the server again', async () => {
   server.network = null;
   await until(app.isOnline);
   expect(server.sent('GET /health')).not.toEqual([]);
+});
+
+test('a request that fails after the connection has returned does not take it away again', async () => {
+  let fail;
+  server.routes['GET /terms'] = () => new Promise((resolve) => (fail = resolve));
+  const outcome = terms().catch(app.reasonOf);
+  await until(() => fail);
+  app.setOnline(false);
+  await app.call(universityRoutes.health);
+  fail(lostReply);
+  expect([await outcome, app.isOnline()]).toEqual(['unreachable', true]);
+});
+
+test('an answer to a request from before a failure starts no new round of requests', async () => {
+  let answer;
+  server.routes['GET /terms'] = () => new Promise((resolve) => (answer = resolve));
+  const earlier = terms();
+  await until(() => answer);
+  server.routes['GET /health'] = () => lostReply;
+  await expect(app.call(universityRoutes.health)).rejects.toMatchObject({ reason: 'unreachable' });
+  answer([]);
+  expect([await earlier, app.isOnline()]).toEqual([[], false]);
+});
+
+test("a newer server's unknown refusal is not taken for a lost connection", async () => {
+  server.routes['GET /terms'] = () => (response) =>
+    response.writeHead(409).end('{"reason":"new","message":"New"}');
+  await expect(terms()).rejects.toMatchObject({ reason: 'internal' });
+  expect(app.isOnline()).toBe(true);
 });
 
 test('requests refused together share one refresh, whose tokens outlive a restart', async () => {
@@ -120,7 +150,7 @@ test("keeps the server's time across a restart, and a slow reply does not spoil 
   const now = Date.parse('2027-04-14T13:55:00Z');
   jest.spyOn(Date, 'now').mockReturnValue(now + 10 * MINUTE);
   server.now = () => now;
-  await app.call({ method: 'get', path: '/health', access: 'public' });
+  await app.call(universityRoutes.health);
   expect(app.serverNow()).toBe(now);
   app.recordServerTime(now - MINUTE, now + 9 * MINUTE, now + 10 * MINUTE);
   await new Promise(setImmediate);

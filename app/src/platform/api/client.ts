@@ -1,8 +1,8 @@
 import { authRoutes, type Tokens } from '@university-staff/core/auth';
 import { SECOND } from '@university-staff/core/calendar';
-import { create, isCancel, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { create, isAxiosError, isCancel, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { recordServerTime } from '../clock';
-import { setOnline } from '../connection/store';
+import { connectionReporter } from '../connection/store';
 import { currentSessionId, currentTokens, endSession, keepTokens } from '../session/store';
 import { ApiError, reasonOf } from './error';
 import { failureOf, serverTimeOf } from './reply';
@@ -13,6 +13,7 @@ declare module 'axios' {
     /** The session that the request belongs to; public routes have none. */
     sessionId?: string | null;
     sentAt?: number;
+    reportAnswered?: (isAnswered: boolean) => void;
     isRetry?: boolean;
   }
 }
@@ -62,6 +63,7 @@ client.interceptors.request.use((config) => {
   const tokens = config.sessionId ? currentTokens() : null;
   if (tokens) config.headers.Authorization = bearer(tokens);
   config.sentAt = Date.now();
+  config.reportAnswered = connectionReporter();
   return config;
 });
 
@@ -70,7 +72,7 @@ async function onReply(response: AxiosResponse) {
   const serverTime = serverTimeOf(response);
   if (serverTime && config.sentAt) recordServerTime(serverTime, config.sentAt, Date.now());
   const failure = failureOf(response);
-  setOnline(failure?.reason !== 'unreachable');
+  config.reportAnswered?.(failure?.reason !== 'unreachable');
   assertSession(config.sessionId);
   if (!failure) return response;
   if (failure.reason !== 'unauthenticated' || !config.sessionId || config.isRetry) throw failure;
@@ -80,7 +82,7 @@ async function onReply(response: AxiosResponse) {
 
 function onNoReply(error: unknown): never {
   if (error instanceof ApiError || isCancel(error)) throw error;
-  setOnline(false);
+  if (isAxiosError(error)) error.config?.reportAnswered?.(false);
   throw new ApiError('unreachable');
 }
 

@@ -10,11 +10,14 @@ export const serverTimeOf = ({ headers }: AxiosResponse) => Date.parse(String(he
 export function failureOf(response: AxiosResponse<unknown>) {
   const { status, data, config } = response;
   const wantsBytes = config.responseType === 'arraybuffer';
+  const isOurs = !Number.isNaN(serverTimeOf(response));
   if (status < 300) {
     const isWhole = status === 204 || typeof data === 'object';
-    return isWhole && !Number.isNaN(serverTimeOf(response)) ? null : new ApiError('unreachable');
+    return isOurs && isWhole ? null : new ApiError('unreachable');
   }
   const body = wantsBytes ? parseStored(new TextDecoder().decode(data as ArrayBuffer)) : data;
   const refusal = RefusalBody.safeParse(body).data;
-  return refusal ? new ApiError(refusal.reason, refusal.message) : new ApiError('unreachable');
+  if (refusal) return new ApiError(refusal.reason, refusal.message);
+  // A server that is newer than the app may give a reason that the app does not know.
+  return new ApiError(isOurs ? 'internal' : 'unreachable');
 }

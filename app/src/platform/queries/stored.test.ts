@@ -23,6 +23,17 @@ test('a reply is there at once after a restart, however old, with the time it wa
   expect(phone.launch().queryClient.getQueryState(key)).toMatchObject({ data: terms, dataUpdatedAt });
 });
 
+test("a reply does not stay fresh because the phone's clock was set back", async () => {
+  const app = await launchWithTerms();
+  const [realNow, isStale] = [Date.now, () => app.queryClient.getQueryState(key).isInvalidated];
+  phone.server.now = realNow;
+  await app.call(courseRoutes.terms);
+  expect(isStale()).toBe(false);
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() - DAY);
+  await app.call(courseRoutes.terms);
+  expect(isStale()).toBe(true);
+});
+
 test('only what changed is written again', async () => {
   const app = await launchWithTerms();
   await app.saveQueries();

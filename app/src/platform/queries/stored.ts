@@ -1,5 +1,6 @@
 import { focusManager, type Query, type QueryKey } from '@tanstack/react-query';
 import { SECOND } from '@university-staff/core/calendar';
+import { onClockSetBack } from '../clock';
 import { ignoreFailure, parseStored, personalShelf } from '../storage';
 import { queryClient } from './client';
 
@@ -37,6 +38,8 @@ function forgetUnsaved() {
   unsaved.clear();
 }
 
+const markAllStale = () => void queryClient.invalidateQueries({ refetchType: 'none' });
+
 export function restoreQueries() {
   const newestFirst = personalShelf
     .values(PREFIX)
@@ -49,7 +52,7 @@ export function restoreQueries() {
     if (count <= KEPT_PER_ROUTE) queryClient.setQueryData(queryKey, data, { updatedAt });
     else personalShelf.write({ [PREFIX + queryHash]: null }).catch(ignoreFailure);
   }
-  void queryClient.invalidateQueries({ refetchType: 'none' });
+  markAllStale();
 }
 
 export function clearQueries() {
@@ -69,8 +72,11 @@ export function storeQueries() {
     timer ??= setTimeout(saveQueries, SAVE_DELAY);
   });
   const stopWatchingFocus = focusManager.subscribe((focused) => focused || void saveQueries());
+  // A reply's age is counted on the phone's clock, so it would stay fresh until that had caught up.
+  const stopWatchingClock = onClockSetBack(markAllStale);
   return () => {
     stopWatchingCache();
+    stopWatchingClock();
     stopWatchingFocus();
     forgetUnsaved();
   };

@@ -104,6 +104,30 @@ test('an edit made while the earlier text travels is sent too', async () => {
   expect(sent()).toEqual(['ana-token:first', 'ana-token:second']);
 });
 
+test('a reconnection during a request that then fails sends at once, and only once', async () => {
+  let fail;
+  server.routes['POST /notes'] = () =>
+    fail ? refusal('unavailable') : new Promise((resolve) => (fail = resolve));
+  await add('a');
+  await until(() => fail);
+  for (const isOnline of [false, true, false, true]) app.setOnline(isOnline);
+  const sending = app.notes.send('a');
+  fail(lostReply);
+  await expect(sending).rejects.toMatchObject({ reason: 'unavailable' });
+  expect(sent()).toHaveLength(2);
+});
+
+test('a tab that slept sends the text on disk, not the text that it remembers', async () => {
+  server.network = lostReply;
+  await add('a', 'first');
+  await expect(app.notes.send('a')).rejects.toThrow();
+  device.database.run(`UPDATE entries SET value = replace(value, 'first', 'second') WHERE shelf = 'queue'`);
+  Object.assign(server, { network: null, requests: [] });
+  app.setOnline(true);
+  await until(() => rows().length === 0);
+  expect(sent()).toEqual(['ana-token:second']);
+});
+
 test('a queue outlives sign-out, and only its owner sees or sends it', async () => {
   server.routes['POST /notes'] = () => refusal('unavailable');
   await add('a');

@@ -21,6 +21,8 @@ export interface QueueSender<Payload = unknown> {
 
 interface Lane {
   sending?: Promise<void>;
+  /** The one round that follows `sending`, for all who asked meanwhile. */
+  next?: Promise<void>;
   failures: number;
   retry?: ReturnType<typeof setTimeout>;
 }
@@ -72,14 +74,21 @@ export function sendLane(sender: QueueSender, laneName: string): Promise<void> {
   const key = `${sender.kind}/${laneName}`;
   const lane = lanes.get(key) ?? { failures: 0 };
   lanes.set(key, lane);
-  // Going round again catches an item that was added as the last round ended.
-  if (lane.sending) return lane.sending.then(() => sendLane(sender, laneName));
+  const isCurrent = () => lanes.get(key) === lane;
+  if (lane.sending) {
+    // Going round again catches an item that was added, or a connection that came back, during this round.
+    lane.next ??= lane.sending
+      .catch((error: unknown) => (isOnline() && isCurrent() ? undefined : Promise.reject(error)))
+      .finally(() => (lane.next = undefined))
+      .then(() => sendLane(sender, laneName));
+    return lane.next;
+  }
   clearTimeout(lane.retry);
   lane.sending = drain(sender, laneName, lane)
     .finally(() => (lane.sending = undefined))
     .catch((error: unknown) => {
       const delay = sender.retryDelays[lane.failures++] ?? sender.retryDelays.at(-1);
-      if (lanes.get(key) === lane) lane.retry = setTimeout(() => trySending(sender, laneName), delay);
+      if (isCurrent()) lane.retry = setTimeout(() => retry(sender, laneName), delay);
       throw error;
     });
   return lane.sending;
@@ -89,7 +98,14 @@ export function trySending(sender: QueueSender, laneName: string) {
   if (isOnline()) sendLane(sender, laneName).catch(ignoreFailure);
 }
 
+// These two read the disk again, since a tab that slept has missed what another one sent or edited.
+function retry(sender: QueueSender, laneName: string) {
+  reloadQueue();
+  trySending(sender, laneName);
+}
+
 export function flushQueue() {
+  reloadQueue();
   for (const sender of senders) {
     new Set(waitingFor(sender).map(sender.laneOf)).forEach((laneName) => trySending(sender, laneName));
   }

@@ -3,8 +3,8 @@ import { ignoreFailure, type Shelf } from './shelf';
 import { deviceShelf } from './shelves';
 
 export { readSecret, writeSecret } from './secret';
-export { ignoreFailure, parseStored, type ShelfChanges } from './shelf';
-export { deviceShelf, draftShelf, personalShelf, queueShelf } from './shelves';
+export { ignoreFailure, parseStored } from './shelf';
+export { draftShelf, personalShelf, queueShelf } from './shelves';
 
 const stateStorage = (shelf: Shelf): StateStorage => ({
   getItem: (key) => shelf.get(key),
