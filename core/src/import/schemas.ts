@@ -26,26 +26,32 @@ export type ChangeKind = z.infer<typeof ChangeKind>;
 export const ChangeCounts = z.object({ added: Count, changed: Count, removed: Count });
 export type ChangeCounts = z.infer<typeof ChangeCounts>;
 
+/** What an import says of a file, a row or a limit. */
+export const ImportMessage = z.object({
+  message: z.string().describe('In English'),
+  translations: z.object({ es: z.string() }),
+});
+export type ImportMessage = z.infer<typeof ImportMessage>;
+
 export const ImportProblem = z
   .object({
     file: z.string().describe('For a workbook, its name and the sheet, as in `term.xlsx:students`'),
     row: z.int().nullable().describe('The line that a spreadsheet shows; null for the whole file'),
     column: z.string().nullable(),
-    message: z.string(),
+    ...ImportMessage.shape,
   })
   .meta({ id: 'ImportProblem' });
 export type ImportProblem = z.infer<typeof ImportProblem>;
 
 /** Something that an import takes from a section, and that needs `allowRemovals`. */
-export const Removal = z
+const Removal = z
   .object({
     sectionId: Id,
     kind: z.enum(['teachers', 'slots', 'students']),
     items: z.array(z.string()).describe('Ids of people, or slots as in `Monday 3`'),
-    message: z.string(),
+    ...ImportMessage.shape,
   })
   .meta({ id: 'Removal' });
-export type Removal = z.infer<typeof Removal>;
 
 export const ImportReport = z
   .object({

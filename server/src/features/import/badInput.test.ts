@@ -103,7 +103,9 @@ test('too many bytes, rows or files are refused', async () => {
     { 'staff.csv': rows, 'students.csv': rows },
     Object.fromEntries(Array.from({ length: 51 }, (_, index) => [`${index}.csv`, 'id'])),
   ]) {
-    expect(refusal(await upload(server, files))).toBe('413 too_large');
+    const reply = await upload(server, files);
+    expect(refusal(reply)).toBe('413 too_large');
+    expect(reply.body.translations.es).toMatch(/admite hasta/);
   }
 });
 

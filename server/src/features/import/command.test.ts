@@ -50,7 +50,9 @@ test('problems and unconfirmed removals are told in words, with a status each', 
   });
   expect(await run(teaching('A377'))).toEqual({
     status: 2,
-    text: expect.stringMatching(/--allow-removals:\n {2}2027-2-BIO262-1 is no longer taught by A210$/),
+    text: expect.stringMatching(
+      /--allow-removals:\n {2}2027-2-BIO262-1 is no longer taught by Verónica .*\(A210\)$/,
+    ),
   });
 });
 

@@ -1,4 +1,5 @@
 import { MAX_LISTED_PROBLEMS, type ImportProblem } from '@university-staff/core/import';
+import { toMessage, type Wording } from './wording';
 
 /** Where in the files something is. */
 export interface Place {
@@ -11,18 +12,13 @@ export class Findings {
   count = 0;
   private readonly listed: ImportProblem[] = [];
 
-  add({ file, row }: Place, column: string | null, message: string) {
+  add({ file, row }: Place, column: string | null, wording: Wording) {
     this.count += 1;
-    if (this.count <= MAX_LISTED_PROBLEMS) this.listed.push({ file, row: row ?? null, column, message });
+    if (this.count > MAX_LISTED_PROBLEMS) return;
+    this.listed.push({ file, row: row ?? null, column, ...toMessage(wording) });
   }
 
   list() {
     return this.listed.toSorted((a, b) => a.file.localeCompare(b.file) || (a.row ?? 0) - (b.row ?? 0));
   }
 }
-
-const QUOTED_LENGTH = 60;
-
-/** A cell's text as a message shows it. */
-export const quoted = (text: string) =>
-  JSON.stringify(text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text);

@@ -6,9 +6,9 @@ import { receiveFiles } from './upload';
 
 export { readPaths } from './disk';
 export type { ImportFile } from './files';
-export { WEEKDAY_NAMES } from './files/dates';
 export type { ImportOptions } from './importFiles';
 export { describeOutcome } from './outcome';
+export { WEEKDAY_NAMES } from './wording/records';
 export { importFiles };
 
 export const termImport: Feature = ({ db, clock, settings: { timeZone } }) => {

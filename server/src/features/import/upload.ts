@@ -5,7 +5,8 @@ import type { Request, Response } from 'express';
 import multer, { MulterError, type StorageEngine } from 'multer';
 import { Refusal } from '../../platform/errors';
 import type { ImportFile } from './files';
-import { MEGABYTE, tooManyBytes, tooManyFiles } from './limits';
+import { MEGABYTE, tooLarge, tooManyBytes } from './limits';
+import { aboutFiles } from './wording/files';
 
 const ROOM_FOR_HEADERS = MEGABYTE;
 
@@ -35,7 +36,8 @@ export async function receiveFiles(request: Request, response: Response): Promis
   const howToSend = 'Send one or more files as multipart/form-data, and options in the query';
   await promisify(receive)(request, response).catch((error: unknown) => {
     if (error instanceof Refusal) throw error;
-    if (error instanceof MulterError && error.code === 'LIMIT_FILE_COUNT') throw tooManyFiles();
+    if (error instanceof MulterError && error.code === 'LIMIT_FILE_COUNT')
+      throw tooLarge(aboutFiles.tooManyFiles);
     throw new Refusal('invalid', howToSend);
   });
   const files = Array.isArray(request.files) ? request.files : [];

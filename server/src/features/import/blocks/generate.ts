@@ -1,14 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { toInstant } from '@university-staff/core/calendar';
-import { dayAt } from '../../../platform/zone';
 import { blocksToTurn, lockBlocks, turnBlocks } from '../../holidays';
 import { inBatches } from '../batches';
-import { quoted } from '../findings';
 import type { BlockTime } from '../records/calendar';
 import { write, type Table } from '../records/tables';
 import type { Run } from '../run';
 import { readCourses, type TermCourse } from './courses';
-import { planCourse, type Meeting, type Moment, type Plan } from './plan';
+import { PastBlocks } from './past';
+import { planCourse, type Meeting } from './plan';
 import { createPeriods } from './timetable';
 
 const MEETING_COLUMNS = ['section_ids', 'start_time', 'end_time', 'starts_at', 'ends_at', 'room'] as const;
@@ -25,15 +24,6 @@ async function staleCourses({ sql, stale }: Run) {
   return [...new Set([...stale.courses, ...ofTerms.map(({ course_id }) => course_id)])].sort();
 }
 
-function reportPastBlocks(run: Run, { term, sectionIds }: TermCourse) {
-  const today = dayAt(run.timeZone, run.clock.now());
-  const message = `The term ${quoted(term.id)} has begun, and each past block would raise an alert. In terms, set attendance_from to the first day of attendance, such as ${today}`;
-  const termRow = run.input.terms.sound.find(({ id }) => id === term.id);
-  const slotRow = run.input.schedule.sound.find(({ section_id }) => sectionIds.includes(section_id));
-  if (termRow) run.problems.add(termRow, 'attendance_from', message);
-  else if (slotRow) run.problems.add(slotRow, 'day', message);
-}
-
 /** Makes the blocks follow the records that the import saved. A rehearsal only counts, and locks no block. */
 export async function generateBlocks(run: Run, isRehearsal: boolean) {
   const { sql, clock, changes, stale } = run;
@@ -43,28 +33,22 @@ export async function generateBlocks(run: Run, isRehearsal: boolean) {
   const periodOf = createPeriods(run.timeZone, await sql<BlockTime>('SELECT * FROM block_times'));
   const taken = new Set<string>();
   const unwanted = new Set<string>();
-  const refusedTerms = new Set<string>();
-  const isWriting = () => !isRehearsal && refusedTerms.size === 0;
+  const past = new PastBlocks();
+  const isWriting = () => !isRehearsal && !past.areRefused;
   // Ids in sequence keep the index's new entries together, which random ones would scatter.
   const idPrefix = randomBytes(6).toString('hex');
 
   function plan(course: TermCourse) {
-    const moment: Moment = {
-      now: toInstant(clock.now()),
-      periodOf,
-      firstSchedules: stale.firstSchedules,
-      taken,
-    };
-    const planned = planCourse(course, moment);
-    const wouldAlert = ({ date, ends_at }: Meeting) => ends_at <= moment.now && !holidays.has(date);
-    if (!course.term.attendance_from && !refusedTerms.has(course.term.id) && planned.added.some(wouldAlert)) {
-      refusedTerms.add(course.term.id);
-      reportPastBlocks(run, course);
-    }
-    return planned;
+    const now = toInstant(clock.now());
+    return { course, ...planCourse(course, { now, periodOf, firstSchedules: stale.firstSchedules, taken }) };
   }
 
-  async function apply(plans: Plan[]) {
+  async function apply(plans: ReturnType<typeof plan>[]) {
+    const now = toInstant(clock.now());
+    for (const { course, added } of plans) {
+      for (const { date, ends_at } of added)
+        if (ends_at <= now && !holidays.has(date)) past.add(course, date);
+    }
     const changed = plans.flatMap((each) => each.changed);
     const added = plans
       .flatMap((each) => each.added)
@@ -111,6 +95,8 @@ export async function generateBlocks(run: Run, isRehearsal: boolean) {
     await apply(plans);
     run.onStep(`Moving blocks: ${(done += courses.length)} of ${contested.length} courses`);
   }
+
+  past.report(run);
 
   // When sections part, a block that one no longer wants may since have been taken by the other.
   const removed = [...unwanted].filter((id) => !taken.has(id));

@@ -87,7 +87,9 @@ test('a term that has begun needs attendance_from, and its blocks start there', 
   ]);
   expect(await u.blocks()).toEqual([]);
 
-  ok(await upload(server, { terms: [{ ...u.files.terms[0], attendance_from: '2027-03-29' }], schedule }));
+  const terms = [{ ...u.files.terms[0], attendance_from: '2027-03-29' }];
+  const { notes } = ok(await upload(server, { terms, schedule }));
+  expect(notes).toMatchObject([{ message: expect.stringContaining('already ended: 1, from 2027-03-29') }]);
   const blocks = await u.blocks('2027-03-01', '2027-04-05');
   expect(blocks.map(({ date, state }) => `${date} ${state}`)).toEqual([
     '2027-03-29 incomplete',

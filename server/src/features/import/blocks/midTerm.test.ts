@@ -67,7 +67,13 @@ test('a new slot and a make-up class add only future blocks, and a past make-up 
   const dates = (await u.blocks(FIRST_DAY, '2027-03-21')).map(({ date }) => date);
   expect(dates).toEqual([FIRST_DAY, SECOND_WEEK, '2027-03-17', '2027-03-18']);
   expect(notes).toEqual([
-    { file: 'schedule.csv', row: 4, column: 'day', message: expect.stringContaining('has passed') },
+    {
+      file: 'schedule.csv',
+      row: 4,
+      column: 'day',
+      message: expect.stringContaining('has passed'),
+      translations: { es: expect.stringContaining('ya pasó') },
+    },
   ]);
 });
 

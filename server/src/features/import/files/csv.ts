@@ -4,6 +4,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { MAX_IMPORT_ROWS, type ImportKind } from '@university-staff/core/import';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
+import { aboutFiles } from '../wording/files';
 import { findHeader, HEADER_SEARCH_ROWS } from './header';
 import type { TableReader } from './table';
 
@@ -11,8 +12,6 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const SEPARATOR_LINE = /^"?sep=.?"?[,;\t]*(\r\n|\r|\n)/i;
 const CHUNK_BYTES = 32 * 1024;
 const LONGEST_ROW = 4 * CHUNK_BYTES;
-const ENDLESS_ROW =
-  'A quote opens in this row and does not close at the end of its cell, or the row is far too long';
 
 const optionsFor = (delimiter: string): Options => ({
   delimiter,
@@ -62,6 +61,7 @@ export async function readCsv(file: string, utf8: Buffer, table: TableReader) {
   if (isEndless) parser.destroy();
   else parser.end();
   const error = await ended;
-  if (isEndless || error instanceof CsvError) table.refuse({ file, row: row + 1 }, null, ENDLESS_ROW);
+  if (isEndless || error instanceof CsvError)
+    table.refuse({ file, row: row + 1 }, null, aboutFiles.endlessRow);
   else if (error) throw error;
 }

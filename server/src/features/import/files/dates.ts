@@ -1,9 +1,9 @@
 import { DAY, MINUTE, toInstant, weekdayOf } from '@university-staff/core/calendar';
 import { Day, Time } from '@university-staff/core/contract';
-import { quoted } from '../findings';
+import { aboutCells } from '../wording/cells';
 import { Fault, fold, oneOf, type CellReader } from './cells';
 
-const month = oneOf('a month', [
+const month = oneOf(aboutCells.notADate, [
   [1, 'enero ene january jan'],
   [2, 'febrero feb february'],
   [3, 'marzo mar march'],
@@ -27,33 +27,30 @@ const SPELLINGS = [
 ];
 // Databases export a date with a time of day. One with an offset is an instant, which may be another day.
 const TIME_OF_DAY = /(?:[T ]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]\.? ?m\.?)?|T00:00:00(?:\.0+)?Z)$/i;
-const HOW_TO_WRITE = 'Write it as 2027-03-31 or 31-03-2027';
 
 const twoDigits = (value: unknown) => String(value).padStart(2, '0');
 const isDay = (value: string) => Day.safeParse(value).success;
 
 function whyNotADate(cell: string) {
-  if (/^\d{1,2}[-/.]\w+[-/.]\d\d$/.test(cell)) return 'has a two-digit year, so its order is unclear';
-  if (/^\d{5}([.,]\d+)?$/.test(cell))
-    return "is a spreadsheet's day number, whose column is not formatted as dates";
-  return 'is not a date';
+  if (/^\d{1,2}[-/.]\w+[-/.]\d\d$/.test(cell)) return aboutCells.shortYear;
+  if (/^\d{5}([.,]\d+)?$/.test(cell)) return aboutCells.dayNumber;
+  return aboutCells.notADate;
 }
 
 /** ISO, day first as in Chile, or with the month's name. */
 export const date: CellReader<string> = (cell) => {
   if (cell instanceof Date) {
     const day = cell.toISOString().slice(0, 10);
-    return isDay(day) ? day : new Fault(`${day} is not a date from 1900 to 2999`);
+    return isDay(day) ? day : new Fault(aboutCells.outOfRange(day));
   }
   const bare = cell.replace(TIME_OF_DAY, '');
   const parts = SPELLINGS.find((spelling) => spelling.test(bare))?.exec(bare)?.groups;
-  if (!parts) return new Fault(`${quoted(cell)} ${whyNotADate(bare)}. ${HOW_TO_WRITE}`);
+  if (!parts) return new Fault(whyNotADate(bare)(cell));
   const { y, m = '', d } = parts;
   const day = `${y}-${twoDigits(/\d/.test(m) ? m : month(m))}-${twoDigits(d)}`;
   if (isDay(day)) return day;
   const isMonthFirst = isDay(`${y}-${twoDigits(d)}-${twoDigits(m)}`);
-  const cause = isMonthFirst ? 'has the month before the day' : 'is not a day of the calendar';
-  return new Fault(`${quoted(cell)} ${cause}. ${HOW_TO_WRITE}`);
+  return new Fault(isMonthFirst ? aboutCells.monthFirst(cell) : aboutCells.notInCalendar(cell));
 };
 
 /** What a date written in digits shows about the order of day and month in its file. */
@@ -72,12 +69,12 @@ export const time: CellReader<string> = (cell) => {
   const { h, m, half } = CLOCK_TIME.exec(cell)?.groups ?? {};
   const hours = half && Number(h) <= 12 ? (Number(h) % 12) + (fold(half) === 'p' ? 12 : 0) : h;
   const value = `${twoDigits(hours)}:${m}`;
-  return Time.safeParse(value).success ? value : new Fault(`${quoted(cell)} is not a time such as 08:15`);
+  return Time.safeParse(value).success ? value : new Fault(aboutCells.notATime(cell));
 };
 
-export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const SUNDAY = 7;
 
-const weekday = oneOf('a weekday from Monday to Saturday, or a date', [
+const weekday = oneOf(aboutCells.notAWeekday, [
   ['1', 'monday mon lunes lun lu'],
   ['2', 'tuesday tue tues martes mar ma'],
   ['3', 'wednesday wed miercoles mie mi'],
@@ -90,8 +87,8 @@ const weekday = oneOf('a weekday from Monday to Saturday, or a date', [
 export const scheduleDay: CellReader<string> = (cell) => {
   if (typeof cell === 'string' && !/\d.*\d/.test(cell)) return weekday(cell);
   const day = date(cell);
-  if (day instanceof Fault || weekdayOf(day) <= WEEKDAY_NAMES.length) return day;
-  return new Fault(`${day} is a Sunday, and classes run from Monday to Saturday`);
+  if (day instanceof Fault || weekdayOf(day) !== SUNDAY) return day;
+  return new Fault(aboutCells.sunday(day));
 };
 
 export const isWeekly = (slot: { day: string }) => slot.day.length === 1;

@@ -10,7 +10,6 @@ const LARGEST_EXACT_NUMBER = 1e15;
 
 /** A cell as it comes from a file. */
 export type RawCell = string | number | boolean | Date | null | undefined;
-export type PlacedColumn = Column & { name: string; index: number };
 
 const NEEDS_TIDYING = /[^!-~]/;
 const INVISIBLE = /[\u200B\u200E\u200F\u00AD\uFEFF]/g;

@@ -2,6 +2,7 @@ import { extname } from 'node:path';
 import { ImportKind } from '@university-staff/core/import';
 import { createRowCounter } from '../limits';
 import type { Run } from '../run';
+import { aboutFiles } from '../wording/files';
 import { fold } from './cells';
 import { decodeCsv, readCsv } from './csv';
 import { findHeader } from './header';
@@ -14,7 +15,6 @@ export interface ImportFile {
   bytes: Buffer;
 }
 
-const KNOWN_NAMES = `The names are ${ImportKind.options.join(', ')}`;
 const isCsv = (name: string) => /\.(csv|tsv|txt)$/i.test(name);
 const isWorkbook = (name: string) => /\.xlsx$/i.test(name);
 const stemOf = (name: string) => name.slice(0, -extname(name).length);
@@ -35,18 +35,18 @@ export async function readFiles(
       if (message.type === 'opened') {
         countRows(message.rowCount);
         isOnlySheet = message.sheetCount === 1;
-        if (message.sheetCount === 0) problems.add({ file: name }, null, 'The workbook is empty');
+        if (message.sheetCount === 0) problems.add({ file: name }, null, aboutFiles.emptyWorkbook);
       } else if (message.type === 'rows') {
         const { sheet, start, rows } = message;
         if (start === 0) {
           const file = `${name}:${sheet}`;
           const table = tableNamed(sheet) ?? (isOnlySheet ? tableNamed(stemOf(name)) : undefined);
-          if (!table) problems.add({ file }, null, `Unknown sheet. ${KNOWN_NAMES}`);
+          if (!table) problems.add({ file }, null, aboutFiles.unknownSheet);
           readRow = table?.begin(file, findHeader(table.kind, rows));
         }
         rows.forEach((cells, index) => readRow?.(cells, start + index + 1));
       } else {
-        problems.add({ file: name }, null, 'The workbook is damaged, has a password, or is not XLSX');
+        problems.add({ file: name }, null, aboutFiles.unreadableWorkbook);
       }
     }
   }
@@ -62,13 +62,13 @@ export async function readFiles(
   for (const file of files.filter(({ name }) => !isCsv(name))) {
     onStep(`Reading ${file.name}`);
     if (isWorkbook(file.name)) await readSheets(file);
-    else problems.add({ file: file.name }, null, 'Unknown kind of file. Save it as .csv or .xlsx');
+    else problems.add({ file: file.name }, null, aboutFiles.unknownFormat);
   }
   for (const { name, utf8 } of texts) {
     onStep(`Reading ${name}`);
     const table = tableNamed(stemOf(name));
     if (table) await readCsv(name, utf8, table);
-    else problems.add({ file: name }, null, `Unknown file. ${KNOWN_NAMES}`);
+    else problems.add({ file: name }, null, aboutFiles.unknownFile);
   }
   // Each reader gives its rows the shape of its kind's columns.
   return Object.fromEntries(tables.map((table) => [table.kind, table.finish()])) as unknown as Input;

@@ -1,15 +1,15 @@
 import type { ImportKind } from '@university-staff/core/import';
 import { keyFrom } from '../batches';
-import { quoted, type Findings, type Place } from '../findings';
+import type { Findings, Place } from '../findings';
+import type { Wording } from '../wording';
+import { aboutCells } from '../wording/cells';
+import { aboutFiles } from '../wording/files';
 import { Fault, type Cell } from './cells';
 import { dateOrderOf } from './dates';
 import { tidy, type Header, type RawCell } from './header';
 import { KEYS, type Rows } from './layouts';
 
 type AnyRow = Place & Record<string, unknown>;
-
-const TOO_MANY_CELLS =
-  'The row has more cells than the header. Put quotes around a cell that holds the separator';
 
 /** Turns the rows of every file of one kind into typed rows, and reports what is wrong with them. */
 export class TableReader {
@@ -25,8 +25,8 @@ export class TableReader {
   ) {}
 
   /** Reports something that keeps rows from being read. */
-  refuse(place: Place, column: string | null, message: string) {
-    this.problems.add(place, column, message);
+  refuse(place: Place, column: string | null, cause: Wording) {
+    this.problems.add(place, column, cause);
     this.rows.hasGaps = true;
   }
 
@@ -42,7 +42,7 @@ export class TableReader {
     for (const doubt of this.doubtfulDates.values()) {
       if (!doubt) continue;
       const { row, column, cell } = doubt;
-      this.notes.add(row, column, `Dates are read day first, so ${quoted(cell)} is ${row[column]}`);
+      this.notes.add(row, column, aboutCells.readDayFirst(cell, String(row[column])));
     }
     return this.rows;
   }
@@ -52,21 +52,15 @@ export class TableReader {
       .filter((column) => column.index < 0 && !('empty' in column))
       .map(({ name }) => name);
     if (given.length === 0) {
-      const names = missing.join(', ');
-      this.refuse(
-        place,
-        null,
-        `There is no header with the columns ${names}. Is it a CSV file of ${this.kind}?`,
-      );
+      this.refuse(place, null, aboutFiles.noHeader(this.kind, missing));
       return false;
     }
     const repeated = given.filter(({ isRepeated }) => isRepeated);
-    for (const name of missing) this.refuse(place, name, `The column ${name} is missing`);
-    for (const { name } of repeated) this.refuse(place, name, `Two columns are named ${name}`);
+    for (const name of missing) this.refuse(place, name, aboutFiles.missingColumn(name));
+    for (const { name } of repeated) this.refuse(place, name, aboutFiles.repeatedColumn(name));
     // A misspelt optional column would otherwise go unnoticed.
     const ignored = titles.filter((title, index) => title && !given.some((column) => column.index === index));
-    if (ignored.length > 0)
-      this.notes.add(place, null, `Columns that are ignored: ${quoted(ignored.join(', '))}`);
+    if (ignored.length > 0) this.notes.add(place, null, aboutFiles.ignoredColumns(ignored));
     return missing.length + repeated.length === 0;
   }
 
@@ -78,12 +72,12 @@ export class TableReader {
       const cell = cells[index];
       const value = cell ? read(cell) : empty;
       if (value instanceof Fault) this.problems.add(row, name, value.cause);
-      else if (value === undefined) this.problems.add(row, name, 'The cell is empty');
+      else if (value === undefined) this.problems.add(row, name, aboutCells.empty);
       else row[name] = value;
       if (typeof cell === 'string' && typeof value === 'string' && value !== cell)
         this.watchDates(row, name, cell);
     }
-    if (cells.findLastIndex(Boolean) >= titles.length) this.problems.add(row, null, TOO_MANY_CELLS);
+    if (cells.findLastIndex(Boolean) >= titles.length) this.problems.add(row, null, aboutFiles.tooManyCells);
     if (this.problems.count > problemsBefore) this.rows.flawed.push(row);
     else this.keepOnce(row, given);
   }
@@ -107,12 +101,8 @@ export class TableReader {
     }
     const other = columns.find(({ name, empty }) => row[name] !== (earlier[name] ?? empty))?.name;
     if (!other) return;
-    const where = `row ${earlier.row}${earlier.file === row.file ? '' : ` of ${earlier.file}`}`;
-    const repeated = quoted(key.replaceAll('\0', ' ').trim());
-    this.problems.add(
-      row,
-      keyColumns[0] ?? null,
-      `${repeated} is already in ${where}, with another ${other}`,
-    );
+    const otherFile = earlier.file === row.file ? undefined : earlier.file;
+    const cause = aboutFiles.repeatedKey(key.replaceAll('\0', ' ').trim(), other, earlier.row, otherFile);
+    this.problems.add(row, keyColumns[0] ?? null, cause);
   }
 }

@@ -6,7 +6,8 @@ import { MAX_IMPORT_FILES, MAX_IMPORT_ROWS } from '@university-staff/core/import
 import { paths } from '../../../paths';
 import { Refusal } from '../../../platform/errors';
 import { ROWS_PER_BATCH } from '../batches';
-import { MEGABYTE, ROW_LIMIT, tooLarge } from '../limits';
+import { MEGABYTE, tooLarge } from '../limits';
+import { aboutFiles } from '../wording/files';
 import type { RawCell } from './header';
 
 const MAX_UNPACKED_MEGABYTES = 200;
@@ -19,8 +20,7 @@ type Message =
   | { type: 'rows'; sheet: string; start: number; rows: RawCell[][] }
   | { type: 'unreadable' };
 
-const tooLargeWhenOpened = () =>
-  tooLarge(`${ROW_LIMIT}, and a workbook ${MAX_UNPACKED_MEGABYTES} MB when unpacked`);
+const tooLargeWhenOpened = () => tooLarge(aboutFiles.tooLargeUnpacked(MAX_UNPACKED_MEGABYTES));
 
 /** Gives the workbook's size and then its sheets' rows in order, or says that it is unreadable. */
 export async function* readWorkbook(bytes: Buffer): AsyncGenerator<Message> {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { daysBetween } from '@university-staff/core/calendar';
 import { nationalHolidays } from '../../holidays';
 import type { Run } from '../run';
+import { aboutRecords } from '../wording/records';
 import { reject } from './checks';
 import { givenOr, saveRecords, type Table } from './tables';
 
@@ -40,12 +41,12 @@ const HOLIDAYS: Table<{ id: string; date: string; local_name: string }> = {
 async function checkTerms(run: Run) {
   await reject(run, run.input.terms, 'end', ({ start, end }) => {
     if (!start || !end) return false;
-    if (end < start) return `The term ends on ${end}, before it starts on ${start}`;
-    return daysBetween(start, end) >= LONGEST_TERM_DAYS && `A term lasts at most ${LONGEST_TERM_DAYS} days`;
+    if (end < start) return aboutRecords.termEndsFirst(start, end);
+    return daysBetween(start, end) >= LONGEST_TERM_DAYS && aboutRecords.termTooLong(LONGEST_TERM_DAYS);
   });
   await reject(run, run.input.terms, 'attendance_from', ({ start, end, attendance_from: from }) => {
     if (!start || !end || !from) return false;
-    return (from < start || from > end) && `${from} is outside the term, ${start} to ${end}`;
+    return (from < start || from > end) && aboutRecords.outsideTerm(from, start, end);
   });
 }
 
@@ -103,8 +104,7 @@ export async function saveBlockTimes(run: Run) {
     run,
     rows,
     'end',
-    ({ start, end }) =>
-      start && end && end <= start && `The block ends at ${end}, not after its start at ${start}`,
+    ({ start, end }) => start && end && end <= start && aboutRecords.blockEndsFirst(start, end),
   );
   const saved = await saveRecords(run.sql, BLOCK_TIMES, run.changes.block_times, rows.sound, {
     idOf: ({ block_no }) => block_no,

@@ -1,12 +1,18 @@
 import { inBatches } from '../batches';
 import type { Rows } from '../files/layouts';
-import { quoted, type Place } from '../findings';
+import type { Place } from '../findings';
 import type { Run } from '../run';
+import type { Wording } from '../wording';
+import { aboutCells } from '../wording/cells';
+import { aboutRecords } from '../wording/records';
 
 type Referenced = 'terms' | 'staff' | 'students' | 'sections';
 
-const lostZeros = (id: string, padded: Map<string, string>) =>
-  `${id} looks like ${padded.get(id)} without its leading zeros, which spreadsheets drop. Format the column as text and enter the ids again`;
+function lostZeros(id: string, padded: Map<string, string>) {
+  const stored = padded.get(id);
+  return stored === undefined ? undefined : aboutCells.lostZeros(id, stored);
+}
+
 const withoutZeros = (id: string) => id.replace(/^0+/, '');
 
 /** Sets aside the rows that have a cause against them. A cause of `true` was reported elsewhere. */
@@ -14,11 +20,11 @@ export async function reject<Shape extends Place>(
   { problems }: Run,
   rows: Rows<Shape>,
   column: string,
-  causeOf: (row: Partial<Shape>) => string | boolean | null | undefined,
+  causeOf: (row: Partial<Shape>) => Wording | boolean | '' | null | undefined,
 ) {
   function isRejected(row: Partial<Shape> & Place) {
     const cause = causeOf(row);
-    if (typeof cause === 'string' && cause) problems.add(row, column, cause);
+    if (cause && cause !== true) problems.add(row, column, cause);
     return Boolean(cause);
   }
   for await (const batch of inBatches(rows.flawed)) batch.forEach(isRejected);
@@ -73,7 +79,7 @@ export async function requireKnown<Shape extends Place>(
     const id = row[column];
     if (typeof id !== 'string' || !missing.has(id)) return false;
     if (hasGaps || reported.has(id)) return true;
-    return padded.has(id) ? lostZeros(id, padded) : `${quoted(id)} is not in ${kind}`;
+    return lostZeros(id, padded) ?? aboutRecords.unknownId(id, kind);
   });
 }
 

@@ -3,6 +3,8 @@ import { dayAt } from '../../../platform/zone';
 import { groupBy } from '../batches';
 import type { Row } from '../files/layouts';
 import type { Run } from '../run';
+import { toMessage } from '../wording';
+import { aboutRecords } from '../wording/records';
 import { reject, requireKnown } from './checks';
 import { saveLists } from './lists';
 import type { SectionInTerm } from './sections';
@@ -56,7 +58,7 @@ export async function saveEnrolments(run: Run) {
     run,
     rows,
     'to',
-    ({ from, to }) => from && to && to < from && `${to} is before the first day, ${from}`,
+    ({ from, to }) => from && to && to < from && aboutRecords.enrolmentEndsFirst(from, to),
   );
   const universityToday = dayAt(run.timeZone, run.clock.now());
 
@@ -75,8 +77,8 @@ export async function saveEnrolments(run: Run) {
     }
     run.changes.enrolments.removed += items.length;
     if (items.length > REMOVALS_UNASKED && items.length > before.size * SHARE_UNASKED) {
-      const message = `${section.id} loses ${items.length} of its ${before.size} students`;
-      run.removals.push({ sectionId: section.id, kind: 'students', items: items.sort(), message });
+      const message = toMessage(aboutRecords.losesStudents(section.id, items.length, before.size));
+      run.removals.push({ sectionId: section.id, kind: 'students', items: items.sort(), ...message });
     }
     return difference;
   });

@@ -1,6 +1,7 @@
 import type { Row } from '../files/layouts';
-import { quoted, type Place } from '../findings';
+import type { Place } from '../findings';
 import type { Run } from '../run';
+import { aboutRecords } from '../wording/records';
 import { reject, rejectLostZeros } from './checks';
 import { givenOr, saveRecords, type Table } from './tables';
 
@@ -28,7 +29,7 @@ async function rejectTakenUsernames(run: Run) {
     if (!id || !username) return false;
     const owner = owners.get(username) ?? id;
     owners.set(username, owner);
-    return owner !== id && `${quoted(username)} is already the username of ${quoted(owner)}`;
+    return owner !== id && aboutRecords.usernameTaken(username, owner);
   });
 }
 

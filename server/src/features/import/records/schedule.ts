@@ -1,8 +1,10 @@
 import { dayAt } from '../../../platform/zone';
 import { keyFrom } from '../batches';
 import type { Slot } from '../blocks/timetable';
-import { isWeekly, WEEKDAY_NAMES } from '../files/dates';
+import { isWeekly } from '../files/dates';
 import type { Run } from '../run';
+import { toMessage } from '../wording';
+import { aboutRecords, WEEKDAY_NAMES } from '../wording/records';
 import { reject, requireKnown } from './checks';
 import { saveLists } from './lists';
 import { findSections } from './sections';
@@ -21,7 +23,7 @@ async function rejectDatesOutsideTerm(run: Run) {
   await reject(run, rows, 'day', ({ section_id = '', day }) => {
     const term = sections.get(section_id);
     if (!term || !day || isWeekly({ day })) return false;
-    return (day < term.start || day > term.end) && `${day} is outside the term, ${term.start} to ${term.end}`;
+    return (day < term.start || day > term.end) && aboutRecords.outsideTerm(day, term.start, term.end);
   });
 }
 
@@ -46,14 +48,13 @@ export async function saveSchedule(run: Run) {
     const added = new Set(difference.added);
     for (const row of wanted) {
       if (stored.length === 0 || !added.has(row) || isWeekly(row) || row.day >= today) continue;
-      run.notes.add(row, 'day', `${row.day} has passed, so this make-up class gets no block`);
+      run.notes.add(row, 'day', aboutRecords.pastMakeUp(row.day));
     }
-    const items = difference.removed
-      .filter(isWeekly)
-      .map(({ day, block_no }) => `${WEEKDAY_NAMES[Number(day) - 1]} ${block_no}`);
-    if (items.length > 0) {
-      const message = `${sectionId} no longer meets on ${items.join(', ')}`;
-      run.removals.push({ sectionId, kind: 'slots', items, message });
+    const lost = difference.removed.filter(isWeekly);
+    if (lost.length > 0) {
+      const items = lost.map(({ day, block_no }) => `${WEEKDAY_NAMES[Number(day) - 1]} ${block_no}`);
+      const message = toMessage(aboutRecords.losesSlots(sectionId, lost));
+      run.removals.push({ sectionId, kind: 'slots', items, ...message });
     }
     return difference;
   });

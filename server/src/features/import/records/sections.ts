@@ -1,6 +1,6 @@
 import { inBatches } from '../batches';
-import { quoted } from '../findings';
 import type { Run } from '../run';
+import { aboutRecords } from '../wording/records';
 import { reject, requireKnown } from './checks';
 import { givenOr, saveRecords, type Table } from './tables';
 
@@ -49,7 +49,7 @@ export async function saveSections(run: Run) {
   await reject(run, rows, 'term', ({ id = '', term }) => {
     const termId = stored.get(id)?.termId;
     if (!termId || termId === term) return false;
-    return `The section ${quoted(id)} belongs to ${quoted(termId)}. Each term's sections need ids of their own`;
+    return aboutRecords.sectionOfAnotherTerm(id, termId);
   });
   const saved = await saveRecords(run.sql, SECTIONS, run.changes.sections, rows.sound, {
     idOf: ({ id }) => id,

@@ -15,7 +15,7 @@ export interface ListDays {
 
 export const lastsUntil = ({ to }: Pick<Stay, 'to'>, day: string) => to === null || to >= day;
 
-export const overlap = (a: Stay, b: Stay) => lastsUntil(a, b.from) && lastsUntil(b, a.from);
+const overlap = (a: Stay, b: Stay) => lastsUntil(a, b.from) && lastsUntil(b, a.from);
 
 /** Where a row without a first day starts: with the stay that it continues, if there is one. */
 function startOf(to: string | null, stored: readonly Stay[], { today, joining }: ListDays) {

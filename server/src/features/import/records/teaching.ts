@@ -1,5 +1,6 @@
-import { quoted } from '../findings';
 import type { Run } from '../run';
+import { toMessage } from '../wording';
+import { aboutRecords } from '../wording/records';
 import { requireKnown } from './checks';
 import { saveLists } from './lists';
 import { compare, count, type Table } from './tables';
@@ -10,27 +11,27 @@ const TEACHING: Table<{ section_id: string; staff_id: string }> = {
   values: [],
 };
 
-async function noteOfficials({ sql, input, notes }: Run) {
-  if (input.teaching.sound.length === 0) return;
-  const officials = await sql<{ id: string }>("SELECT id FROM staff WHERE role = 'official'");
-  const ids = new Set(officials.map(({ id }) => id));
-  for (const row of input.teaching.sound.filter(({ staff_id }) => ids.has(staff_id))) {
-    notes.add(row, 'staff_id', `${quoted(row.staff_id)} is an official, and only academics see courses`);
-  }
-}
-
 export async function saveTeaching(run: Run) {
   const rows = run.input.teaching;
   await requireKnown(run, rows, 'section_id', 'sections');
   await requireKnown(run, rows, 'staff_id', 'staff');
-  await noteOfficials(run);
+  if (rows.sound.length === 0) return;
+  const everyone = await run.sql<{ id: string; name: string; role: string }>(
+    'SELECT id, name, role FROM staff',
+  );
+  const staff = new Map(everyone.map((member) => [member.id, member]));
+  for (const row of rows.sound.filter(({ staff_id }) => staff.get(staff_id)?.role === 'official')) {
+    run.notes.add(row, 'staff_id', aboutRecords.officialTeaches(row.staff_id));
+  }
+
   await saveLists(run, TEACHING, rows.sound, ({ id: sectionId }, given, stored) => {
     const difference = compare(TEACHING, stored, given);
     count(run.changes.teaching, difference);
     const items = difference.removed.map(({ staff_id }) => staff_id).sort();
     if (items.length > 0) {
-      const message = `${sectionId} is no longer taught by ${items.join(', ')}`;
-      run.removals.push({ sectionId, kind: 'teachers', items, message });
+      const names = items.map((id) => `${staff.get(id)?.name} (${id})`);
+      const message = toMessage(aboutRecords.losesTeachers(sectionId, names));
+      run.removals.push({ sectionId, kind: 'teachers', items, ...message });
     }
     return difference;
   });
