@@ -115,6 +115,8 @@ test('a small workbook that is huge when opened is refused, and the server lives
   for (const sheet of [Buffer.alloc(210 * 1024 * 1024, ' '), strToU8(farCorner)]) {
     expect(refusal(await upload(server, { 'term.xlsx': withSheet(sheet) }))).toBe('413 too_large');
   }
+  const wide = `<worksheet><sheetData>${'<row><c r="XFD1"><v>1</v></c></row>'.repeat(1300)}</sheetData></worksheet>`;
+  expect((await upload(server, { 'term.xlsx': withSheet(strToU8(wide)) })).body.message).toMatch(/cells/);
   expect((await upload(server, { 'term.xlsx': WORKBOOK })).status).toBe(200);
 });
 

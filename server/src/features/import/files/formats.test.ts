@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
+import { ROWS_PER_BATCH } from '../batches';
 import { Findings } from '../findings';
 import { readFiles } from '.';
 
@@ -161,6 +162,14 @@ describe('workbooks', () => {
     ]);
   });
 
+  test('a long sheet keeps its row numbers across batches and gaps', async () => {
+    const filled = Array.from({ length: ROWS_PER_BATCH }, (_, index) => [`E${index}`, 'Paz', 'Ana']);
+    const bytes = await workbook({ students: [HEADER, ...filled, [], [], ['last', 'Paz']] });
+    const { rows, problems } = await read('term.xlsx', bytes);
+    expect(rows).toHaveLength(ROWS_PER_BATCH);
+    expect(problems).toEqual([`term.xlsx:students ${ROWS_PER_BATCH + 4} given_names: The cell is empty`]);
+  });
+
   test('a failed formula is a problem, and not an empty cell that clears a value', async () => {
     const parts = unzipSync(
       await workbook({
@@ -178,11 +187,13 @@ describe('workbooks', () => {
     ]);
   });
 
-  test('a damaged workbook and an older format are refused', async () => {
+  test('a damaged or empty workbook and an older format are refused', async () => {
     const bytes = await workbook({ students: [HEADER] });
     for (const damaged of [bytes.subarray(0, bytes.length / 2), CLEAN, '']) {
       expect((await read('term.xlsx', damaged)).problems).toEqual([expect.stringContaining('damaged')]);
     }
+    const empty = await workbook({ students: [[null]] });
+    expect((await read('term.xlsx', empty)).problems).toEqual([expect.stringContaining('is empty')]);
     expect((await read('students.xls', bytes)).problems).toEqual([expect.stringContaining('Save it as')]);
   });
 });

@@ -29,26 +29,24 @@ export async function readFiles(
   const countRows = createRowCounter();
 
   async function readSheets({ name, bytes }: ImportFile) {
-    let isOnlySheet = false;
+    let isFirstSheet = true;
     let readRow: ReturnType<TableReader['begin']>;
     for await (const message of readWorkbook(bytes)) {
-      if (message.type === 'opened') {
-        countRows(message.rowCount);
-        isOnlySheet = message.sheetCount === 1;
-        if (message.sheetCount === 0) problems.add({ file: name }, null, aboutFiles.emptyWorkbook);
-      } else if (message.type === 'rows') {
-        const { sheet, start, rows } = message;
-        if (start === 0) {
-          const file = `${name}:${sheet}`;
-          const table = tableNamed(sheet) ?? (isOnlySheet ? tableNamed(stemOf(name)) : undefined);
-          if (!table) problems.add({ file }, null, aboutFiles.unknownSheet);
-          readRow = table?.begin(file, findHeader(table.kind, rows));
-        }
-        rows.forEach((cells, index) => readRow?.(cells, start + index + 1));
-      } else {
-        problems.add({ file: name }, null, aboutFiles.unreadableWorkbook);
+      if (message.type === 'unreadable')
+        return problems.add({ file: name }, null, aboutFiles.unreadableWorkbook);
+      const { sheet, start, rows } = message;
+      // A header does not count.
+      countRows(start === 0 ? rows.length - 1 : rows.length);
+      if (start === 0) {
+        const file = `${name}:${sheet}`;
+        const table = tableNamed(sheet) ?? (isFirstSheet ? tableNamed(stemOf(name)) : undefined);
+        if (!table) problems.add({ file }, null, aboutFiles.unknownSheet);
+        readRow = table?.begin(file, findHeader(table.kind, rows));
+        isFirstSheet = false;
       }
+      rows.forEach((cells, index) => readRow?.(cells, start + index + 1));
     }
+    if (isFirstSheet) problems.add({ file: name }, null, aboutFiles.emptyWorkbook);
   }
 
   // All are counted before any is parsed, so that too many rows are refused at once.

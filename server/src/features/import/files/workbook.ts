@@ -2,7 +2,6 @@ import { on } from 'node:events';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { MINUTE } from '@university-staff/core/calendar';
-import { MAX_IMPORT_FILES, MAX_IMPORT_ROWS } from '@university-staff/core/import';
 import { paths } from '../../../paths';
 import { Refusal } from '../../../platform/errors';
 import { ROWS_PER_BATCH } from '../batches';
@@ -11,25 +10,24 @@ import { aboutFiles } from '../wording/files';
 import type { RawCell } from './header';
 
 const MAX_UNPACKED_MEGABYTES = 200;
+// Empty cells before a filled one count, though they take no room in the file.
+const MAX_CELLS = 20_000_000;
 const HEAP_MEGABYTES = 512;
 const PATIENCE = 3 * MINUTE;
 
 type Message =
-  | { type: 'opened'; sheetCount: number; rowCount: number }
   /** `start` is the index of the first of these rows in its sheet. */
-  | { type: 'rows'; sheet: string; start: number; rows: RawCell[][] }
-  | { type: 'unreadable' };
+  { type: 'rows'; sheet: string; start: number; rows: RawCell[][] } | { type: 'unreadable' };
 
-const tooLargeWhenOpened = () => tooLarge(aboutFiles.tooLargeUnpacked(MAX_UNPACKED_MEGABYTES));
+const tooLargeWhenOpened = () => tooLarge(aboutFiles.tooLargeUnpacked(MAX_UNPACKED_MEGABYTES, MAX_CELLS));
 
-/** Gives the workbook's size and then its sheets' rows in order, or says that it is unreadable. */
+/** Gives the rows of each sheet that has any, in order, or says that the workbook is unreadable. */
 export async function* readWorkbook(bytes: Buffer): AsyncGenerator<Message> {
   const worker = new Worker(paths.workbookReader, {
     workerData: {
       bytes,
       maxUnpackedBytes: MAX_UNPACKED_MEGABYTES * MEGABYTE,
-      // Headers do not count.
-      maxRows: MAX_IMPORT_ROWS + MAX_IMPORT_FILES,
+      maxCells: MAX_CELLS,
       rowsPerMessage: ROWS_PER_BATCH,
     },
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
@@ -41,7 +39,6 @@ export async function* readWorkbook(bytes: Buffer): AsyncGenerator<Message> {
     for await (const [message] of on(worker, 'message', until)) {
       if (message.type === 'end') return;
       if (message.type === 'tooLarge') throw tooLargeWhenOpened();
-      worker.postMessage('next');
       yield message;
       await nextTurn();
     }

@@ -58,9 +58,9 @@ export const aboutFiles = {
     en: `${MAX_IMPORT_ROWS.toLocaleString('en')} rows`,
     es: `${MAX_IMPORT_ROWS.toLocaleString('es')} filas`,
   }),
-  tooLargeUnpacked: (megabytes: number) =>
+  tooLargeUnpacked: (megabytes: number, cells: number) =>
     pastLimit({
-      en: `${megabytes} MB of a workbook when unpacked`,
-      es: `${megabytes} MB de un libro descomprimido`,
+      en: `${megabytes} MB or ${cells.toLocaleString('en')} cells in an unpacked workbook`,
+      es: `${megabytes} MB o ${cells.toLocaleString('es')} celdas en un libro descomprimido`,
     }),
 } satisfies Wordings;
