@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Credentials } from '../auth';
-import { IdParams, route } from '../contract';
+import { IdParams, route, text } from '../contract';
 
 export const AdminRole = z.enum(['content', 'registrar']);
 export type AdminRole = z.infer<typeof AdminRole>;
@@ -17,6 +17,15 @@ export const adminRoutes = {
   }),
 };
 
+const ListQuery = z.object({
+  search: text(200)
+    .default('')
+    .describe('Words that a record must all hold, whatever their case and accents'),
+  offset: z.coerce.number<number>().int().min(0).max(1_000_000).default(0),
+  limit: z.coerce.number<number>().int().min(1).max(1000).optional().describe('Default: all'),
+});
+export type ListQuery = z.output<typeof ListQuery>;
+
 /** The five routes by which the back office keeps one kind of record. */
 export function resourceRoutes<Input extends z.ZodType, Stored extends z.ZodType>(
   name: string,
@@ -26,7 +35,7 @@ export function resourceRoutes<Input extends z.ZodType, Stored extends z.ZodType
   const one = { path: `/admin/${name}/:id`, access, params: IdParams };
   const write = { body: input, reply: stored, refusals: ['already_exists'] as const };
   return {
-    list: route({ ...all, method: 'get', summary: `List ${name}`, reply: z.array(stored) }),
+    list: route({ ...all, method: 'get', summary: `List ${name}`, query: ListQuery, reply: z.array(stored) }),
     create: route({ ...all, ...write, method: 'post', summary: `Add to ${name}` }),
     read: route({ ...one, method: 'get', summary: `Read one of ${name}`, reply: stored }),
     update: route({ ...one, ...write, method: 'put', summary: `Replace one of ${name}` }),

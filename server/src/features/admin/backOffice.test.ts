@@ -50,6 +50,18 @@ describe('the back office', () => {
     expect(afterwards.map(refusal)).toEqual(Array(3).fill('404 not_found'));
   });
 
+  test.each(Object.keys(RECORDS))('pages and searches %s', async (kind) => {
+    const added = [];
+    for (const name of ['Árbol uno', 'Arbusto', 'Dos árboles'])
+      added.push(await add(kind, { [Object.keys(RECORDS[kind])[0]]: name }));
+    const ids = async (query) => ok(await editor.get(`/admin/${kind}?${query}`)).map(({ id }) => id);
+    const [all, found] = [await ids(''), await ids('search=ARBOL')];
+    expect([await ids('limit=2'), await ids('limit=2&offset=2')]).toEqual([all.slice(0, 2), [all[2]]]);
+    expect(found).toEqual(all.filter((id) => id !== added[1].id));
+    expect(await ids('search=arbol&offset=1')).toEqual([found[1]]);
+    for (const id of all) ok(await editor.delete(`/admin/${kind}/${id}`));
+  });
+
   test('keeps holidays and the import for registrars, and staff routes for staff', async () => {
     const holiday = { date: '2027-06-01', localName: 'Aniversario' };
     const path = `/admin/holidays/${ok(await server.admin.post('/admin/holidays', holiday)).id}`;

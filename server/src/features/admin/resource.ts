@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { Prisma } from '../../generated/prisma/client';
 import { Refusal } from '../../platform/errors';
 import { handle, type Endpoint } from '../../platform/http/endpoint';
+import { readPage, type Range } from './listing';
 
 interface ById {
   where: { id: string };
@@ -18,8 +19,8 @@ interface Model<Row, Data> {
 
 interface Resource<Input, Stored, Row, Data> {
   model: Model<NoInfer<Row>, NoInfer<Data>>;
-  /** Every row, in the order that the console shows. */
-  list(): PromiseLike<Row[]>;
+  /** Rows in the order that the console shows, in which no two may tie. */
+  list(range: Range): PromiseLike<Row[]>;
   /** The columns to write. It may refuse. */
   toData(input: Input): Data;
   toRecord(row: NoInfer<Row>): Stored;
@@ -34,12 +35,14 @@ function refuseKnownFailure(error: unknown): never {
 const write = <Result>(change: PromiseLike<Result>) => change.then((row) => row, refuseKnownFailure);
 
 /** Answers the five back-office routes of one kind of record. */
-export function resourceEndpoints<Input, Stored, Row, Data = never>(
+export function resourceEndpoints<Input, Stored extends object, Row, Data = never>(
   routes: ReturnType<typeof resourceRoutes<z.ZodType<Input>, z.ZodType<Stored>>>,
   { model, list, toData, toRecord }: Resource<NoInfer<Input>, NoInfer<Stored>, Row, Data>,
 ): Endpoint[] {
   return [
-    handle(routes.list, async () => (await list()).map((row) => toRecord(row))),
+    handle(routes.list, ({ query }) =>
+      readPage(query, async (range) => (await list(range)).map((row) => toRecord(row))),
+    ),
     handle(routes.create, async ({ body }) => toRecord(await write(model.create({ data: toData(body) })))),
     handle(routes.read, async ({ params }) => {
       const row = await model.findUnique({ where: params });

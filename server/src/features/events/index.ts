@@ -20,7 +20,7 @@ export const events: Feature = ({ db: { prisma }, clock }) => ({
     }),
     ...resourceEndpoints(eventResource, {
       model: prisma.event,
-      list: () => prisma.event.findMany({ orderBy: { start: 'desc' } }),
+      list: (range) => prisma.event.findMany({ ...range, orderBy: [{ start: 'desc' }, { id: 'asc' }] }),
       toData: (event) => event,
       toRecord,
     }),

@@ -62,7 +62,8 @@ test('moving a holiday frees one day and takes the other', async () => {
 
 test('an imported holiday turns blocks too, and a national one that the office removed stays removed', async () => {
   const u = await createUniversity(server, { A: {} }, { start: '2027-10-04', end: '2027-10-18' });
-  const national = ok(await admin.get('/admin/holidays')).find(({ date }) => date === '2027-10-11');
+  const national = ok(await admin.get('/admin/holidays?search=dos+mundos&limit=1'))[0];
+  expect(national.date).toBe('2027-10-11');
   ok(await admin.delete(`/admin/holidays/${national.id}`));
   const terms = [{ ...u.files.terms[0], name: 'Renamed' }];
   const { changes } = ok(await upload(server, { terms, holidays: [{ date: '2027-10-18', name: 'Receso' }] }));

@@ -4,12 +4,14 @@ import type { Feature } from '../../platform/context';
 import type { Sql } from '../../platform/database/types';
 import { Refusal } from '../../platform/errors';
 import { handle } from '../../platform/http/endpoint';
+import { readPage } from '../admin/listing';
 import { lockCalendar, turnBlocks } from './calendar';
 
 export { blocksToTurn, lockBlocks, lockCalendar, turnBlocks } from './calendar';
 export { nationalHolidays } from './chile';
 
 const COLUMNS = 'id, date, local_name AS "localName"';
+const LATEST_FIRST = `SELECT ${COLUMNS} FROM holidays ORDER BY date DESC OFFSET $1 LIMIT $2`;
 
 function found([holiday]: StoredHoliday[]) {
   if (!holiday) throw new Refusal('not_found');
@@ -42,8 +44,8 @@ export const holidays: Feature = ({ db, clock }) => {
 
   return {
     endpoints: [
-      handle(holidayRoutes.list, () =>
-        db.sql<StoredHoliday>(`SELECT ${COLUMNS} FROM holidays ORDER BY date`),
+      handle(holidayRoutes.list, ({ query }) =>
+        readPage(query, ({ skip, take = null }) => db.sql<StoredHoliday>(LATEST_FIRST, [skip, take])),
       ),
       handle(holidayRoutes.read, async ({ params }) =>
         found(await db.sql<StoredHoliday>(`SELECT ${COLUMNS} FROM holidays WHERE id = $1`, [params.id])),

@@ -4,6 +4,7 @@ import { Refusal } from '../../platform/errors';
 import { handle } from '../../platform/http/endpoint';
 import { inSpanishOrder } from '../../platform/spanishOrder';
 import { createJob } from '../../platform/jobs';
+import { within } from '../admin/listing';
 import { resourceEndpoints } from '../admin/resource';
 import { forgetExpiredTickets, oneTimeUrl, validateTicket } from './cas';
 
@@ -46,7 +47,7 @@ export const links: Feature = (context) => {
       ),
       ...resourceEndpoints(linkResource, {
         model: db.prisma.link,
-        list,
+        list: (range) => list().then(within(range)),
         toData: checked,
         toRecord: (link) => link,
       }),

@@ -3,6 +3,7 @@ import type { PointOfInterest } from '../../generated/prisma/client';
 import type { Feature } from '../../platform/context';
 import { handle } from '../../platform/http/endpoint';
 import { inSpanishOrder } from '../../platform/spanishOrder';
+import { within } from '../admin/listing';
 import { resourceEndpoints } from '../admin/resource';
 
 const toRecord = (poi: PointOfInterest) => ({ ...poi, type: PoiType.parse(poi.type) });
@@ -17,7 +18,7 @@ export const map: Feature = ({ db: { prisma } }) => {
       handle(mapRoutes.pois, async () => (await list()).map(toRecord)),
       ...resourceEndpoints(poiResource, {
         model: prisma.pointOfInterest,
-        list,
+        list: (range) => list().then(within(range)),
         toData: (poi) => poi,
         toRecord,
       }),

@@ -31,7 +31,8 @@ export const menu: Feature = ({ db: { prisma }, clock, settings }) => ({
     }),
     ...resourceEndpoints(menuResource, {
       model: prisma.menuWeek,
-      list: () => prisma.menuWeek.findMany({ orderBy: [{ weekStart: 'desc' }, { siteName: 'asc' }] }),
+      list: (range) =>
+        prisma.menuWeek.findMany({ ...range, orderBy: [{ weekStart: 'desc' }, { siteName: 'asc' }] }),
       toData: ({ siteName, weekStart, days }) => ({
         siteName,
         weekStart: new Date(weekStart),

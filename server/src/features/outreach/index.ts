@@ -65,7 +65,8 @@ export const outreach: Feature = ({ db: { prisma, sql }, clock }) => {
 
       ...resourceEndpoints(outreachResource, {
         model: prisma.outreachActivity,
-        list: () => prisma.outreachActivity.findMany({ orderBy: { start: 'desc' } }),
+        list: (range) =>
+          prisma.outreachActivity.findMany({ ...range, orderBy: [{ start: 'desc' }, { id: 'asc' }] }),
         toData: (activity) => activity,
         toRecord: (activity) => seenBy(undefined, activity),
       }),
