@@ -1,4 +1,4 @@
-import { clampDay } from '@university-staff/core/calendar';
+import { addDays, clampDay } from '@university-staff/core/calendar';
 import { dayAt } from '../../../platform/zone';
 import { groupBy } from '../batches';
 import type { Row } from '../files/layouts';
@@ -34,7 +34,7 @@ const listOn = (day: string, enrolments: readonly Enrolment[]) =>
   studentsIn(enrolments.filter(({ to_date }) => lastsUntil({ to: to_date }, day)));
 
 function reviseList(section: SectionInTerm, given: Row<'enrolments'>[], stored: Enrolment[], today: string) {
-  const days = { today, joining: stored.length === 0 ? section.start : today };
+  const days = { today, yesterday: addDays(today, -1), joining: stored.length === 0 ? section.start : today };
   const rowsOf = groupBy(given, (row) => row.student_id);
   const staysOf = groupBy(stored, (stay) => stay.student_id);
   return [...new Set([...rowsOf.keys(), ...staysOf.keys()])].flatMap((student_id) => {

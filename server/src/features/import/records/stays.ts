@@ -6,9 +6,10 @@ export interface Stay {
   to: string | null;
 }
 
-export interface ListDays {
+interface ListDays {
   /** The section's own today, which never leaves its term. */
   today: string;
+  yesterday: string;
   /** When a student without dates starts: the term's first day in a first list, and else today. */
   joining: string;
 }
@@ -18,12 +19,13 @@ export const lastsUntil = ({ to }: Pick<Stay, 'to'>, day: string) => to === null
 const overlap = (a: Stay, b: Stay) => lastsUntil(a, b.from) && lastsUntil(b, a.from);
 
 /** Where a row without a first day starts: with the stay that it continues, if there is one. */
-function startOf(to: string | null, stored: readonly Stay[], { today, joining }: ListDays) {
+function startOf(to: string | null, stored: readonly Stay[], { today, yesterday, joining }: ListDays) {
+  const hasEnded = to !== null && to < today;
   // A stay that ended yesterday goes on unbroken, so a drop can be taken back on the same day.
-  const reach = addDays(to !== null && to < today ? to : today, -1);
+  const reach = hasEnded ? addDays(to, -1) : yesterday;
   const candidates = stored.filter(({ from }) => lastsUntil({ to }, from));
   const continued = candidates.find((stay) => lastsUntil(stay, reach));
-  return (continued ?? (to !== null && to < today ? candidates.at(-1) : undefined))?.from ?? joining;
+  return (continued ?? (hasEnded ? candidates.at(-1) : undefined))?.from ?? joining;
 }
 
 /** A student's stays after a list gave these rows for them, or none. `stored` is in date order. */
@@ -32,7 +34,6 @@ export function reviseStays(
   given: readonly Partial<{ from: string | null; to: string | null }>[],
   days: ListDays,
 ) {
-  const yesterday = addDays(days.today, -1);
   const dated = given.flatMap(({ from, to = null }) => (from ? [{ from, to }] : []));
   const unclaimed = stored.filter(
     (stay) => !dated.some((other) => overlap(stay, other) && other.from === stay.from),
@@ -44,11 +45,7 @@ export function reviseStays(
   const listed = [...dated, ...undated];
   // What the list does not mention is history if it has begun, and is dropped if it has not.
   const past = stored
-    .filter((stay) => stay.from < days.today)
-    .map((stay) =>
-      lastsUntil(stay, days.today) ? { stay, kept: { ...stay, to: yesterday } } : { stay, kept: stay },
-    )
-    .filter(({ stay }) => !listed.some((other) => overlap(stay, other)))
-    .map(({ kept }) => kept);
+    .filter((stay) => stay.from < days.today && !listed.some((other) => overlap(stay, other)))
+    .map((stay) => (lastsUntil(stay, days.today) ? { ...stay, to: days.yesterday } : stay));
   return [...past, ...listed];
 }
