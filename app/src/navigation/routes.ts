@@ -26,8 +26,8 @@ export type RootParams = {
   Activity: { id: string };
   Event: { id: string };
   Course: { sectionId: string };
-  /** `mode` starts that mode; `view` only shows it. */
-  Block: { blockId: string; mode?: 'code' | 'manual'; view?: 'code' | 'manual' };
+  /** `mode` starts that mode; `view` only shows it. `studentId` is searched for. */
+  Block: { blockId: string; mode?: 'code' | 'manual'; view?: 'code' | 'manual'; studentId?: string };
   Projector: { blockId: string };
   LogbookEditor: { blockId: string; entryId?: string };
   Notify: { sectionId: string; blockId?: string };

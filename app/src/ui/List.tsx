@@ -5,8 +5,10 @@ import { Rows } from './Rows';
 import { space } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
 
+export type ListRef<Item> = FlashListRef<Item>;
+
 interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: Ref<ListRef<Item>>;
   /** Scrolls away with the rows. Its children are spaced as a screen's are. */
   header?: ReactElement;
   empty?: ReactElement;

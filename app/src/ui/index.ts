@@ -32,4 +32,5 @@ export * from './theme';
 export * from './Touchable';
 export * from './Wordmark';
 export * from './useAppFonts';
+export * from './useIsNarrow';
 export { useKeyboardOpen } from './useKeyboardOpen';

@@ -18,21 +18,21 @@ import { useManualTools } from './useManualTools';
 import { useMode } from './useMode';
 
 export function BlockScreen({ route }: RootScreenProps<'Block'>) {
-  const { blockId } = route.params;
+  const { blockId, studentId } = route.params;
   useFocusEffect(useCallback(() => () => publishBlock(blockId), [blockId]));
   return (
     <BlockLoader key={blockId} blockId={blockId}>
-      {(isLive) => <Block isLive={isLive} />}
+      {(isLive) => <Block isLive={isLive} studentId={studentId} />}
     </BlockLoader>
   );
 }
 
-function Block({ isLive }: { isLive: boolean }) {
+function Block({ isLive, studentId }: { isLive: boolean; studentId: string | undefined }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { block } = useBlock();
   const { view, show, startCode, isStartingCode } = useMode();
-  const tools = useManualTools();
+  const tools = useManualTools(studentId);
   const isTyping = useKeyboardOpen();
   const header = (
     <DetailHeader

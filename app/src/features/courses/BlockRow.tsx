@@ -1,13 +1,10 @@
 import type { Block } from '@university-staff/core/attendance';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/platform/text';
-import { BlockStateBadge, Card, colors, radius, Row, space, Stack, surface, Text } from '@/ui';
+import { BlockStateBadge, Card, colors, radius, Row, space, Stack, surface, Text, useIsNarrow } from '@/ui';
 import { type Course, sectionLabels } from './course';
 import { turnoutOf } from './turnout';
-
-/** Below this width, in text of normal size, a badge beside the title would leave it a word to a line. */
-const ROOM_FOR_BADGE = 360;
 
 interface Props {
   block: Block;
@@ -19,8 +16,7 @@ interface Props {
 /** A class, led by its starting time. */
 export function BlockRow({ block, course, title, onPress }: Props) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < ROOM_FOR_BADGE;
+  const isNarrow = useIsNarrow();
   // Sections are named only for a block, such as a lab, that is not the whole course's.
   const isPartial = course !== undefined && block.sectionIds.length < course.sections.length;
   const sections = isPartial && sectionLabels(course, block.sectionIds).join(' + ');

@@ -9,7 +9,7 @@ import { dotted } from '@/platform/text';
 import { Badge, Card, colors, ProgressBar, radius, Row, space, Stack, surface, Text, Touchable } from '@/ui';
 import type { Course } from './course';
 import { IncompleteBlocks } from './IncompleteBlocks';
-import { hasStarted, upcomingOf } from './schedule';
+import { hasStarted, incompleteOf, upcomingOf } from './schedule';
 import { useRelativeDay } from './useRelativeDay';
 
 /** `blocks` are the course's own, or undefined until they have loaded. */
@@ -40,7 +40,7 @@ export function CourseCard({ course, blocks }: { course: Course; blocks: Block[]
         ))}
         {blocks && <Progress blocks={blocks} />}
       </Touchable>
-      {blocks && <IncompleteBlocks look="mark" blocks={blocks} courses={[course]} />}
+      {blocks && <IncompleteBlocks look="mark" blocks={incompleteOf(blocks, [course])} />}
     </Card>
   );
 }

@@ -1,37 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Block } from '@university-staff/core/attendance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { capitalize, dotted } from '@/platform/text';
 import { Badge, Icon, ListRow, Notice, Sheet, size, space, Touchable } from '@/ui';
-import { type Course, findCourse } from './course';
-import { incompleteOf } from './schedule';
+import type { IncompleteBlock } from './schedule';
 
 interface Props {
-  blocks: readonly Block[];
-  courses: readonly Course[] | undefined;
+  blocks: readonly IncompleteBlock[];
   look: 'banner' | 'mark';
 }
 
-/** Counts the incomplete among `blocks` and leads to them: straight to a single one, else through a list. */
-export function IncompleteBlocks({ blocks, courses, look }: Props) {
+/** Counts incomplete blocks and leads to them: straight to a single one, else through a list. */
+export function IncompleteBlocks({ blocks, look }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const [isListing, setIsListing] = useState(false);
-  const incomplete = incompleteOf(blocks).reverse();
-  const [latest] = incomplete;
+  const [latest] = blocks;
   if (!latest) return null;
 
-  function open({ id }: Block) {
+  function open({ id }: IncompleteBlock) {
     setIsListing(false);
     navigation.navigate('Block', { blockId: id });
   }
 
-  const onPress = () => (incomplete.length === 1 ? open(latest) : setIsListing(true));
-  const label = t(`courses.incomplete.${look}`, { count: incomplete.length });
+  const onPress = () => (blocks.length === 1 ? open(latest) : setIsListing(true));
+  const label = t(`courses.incomplete.${look}`, { count: blocks.length });
   return (
     <>
       {look === 'banner' ? (
@@ -48,10 +44,10 @@ export function IncompleteBlocks({ blocks, courses, look }: Props) {
         message={t('courses.incomplete.hint')}
         onClose={() => setIsListing(false)}
       >
-        {incomplete.map((block) => (
+        {blocks.map((block) => (
           <ListRow
             key={block.id}
-            title={findCourse(courses, block.sectionId)?.name ?? block.room}
+            title={block.courseName}
             detail={dotted(capitalize(format.day(block.date)), block.start, block.room)}
             leading={<Icon name="warning" color="warning" />}
             trailing={<Icon name="chevron-forward" size={18} color="muted" />}

@@ -5,7 +5,7 @@ import {
   MAX_BLOCK_RANGE_DAYS,
   type Block,
 } from '@university-staff/core/attendance';
-import { addDays } from '@university-staff/core/calendar';
+import { addDays, MINUTE } from '@university-staff/core/calendar';
 import {
   courseRoutes,
   currentTerms,
@@ -18,6 +18,7 @@ import { call } from '@/platform/api';
 import { serverNow, useNow, wallClock } from '@/platform/clock';
 import { invalidateRoutes, queryClient, routeQuery } from '@/platform/queries';
 import { coursesOf, findCourse } from './course';
+import { isAnyUnderWay } from './schedule';
 
 const termsQuery = routeQuery(courseRoutes.terms);
 
@@ -77,10 +78,15 @@ export function useCourse(sectionId: string | undefined) {
 }
 
 /** Every block of a term in time order, each in the state that it has now. */
-export function useBlocks(term?: string) {
+export function useBlocks(term?: string, { isWatched = false } = {}) {
   const now = useNow();
   const select = useCallback((blocks: Block[]) => withStatesAt(blocks, now), [now]);
-  return useQuery({ ...blocksQuery(term), select });
+  return useQuery({
+    ...blocksQuery(term),
+    select,
+    // A co-teacher may be taking the class. Without word of that, the clock would call it incomplete.
+    refetchInterval: ({ state }) => isWatched && isAnyUnderWay(state.data ?? [], now) && MINUTE,
+  });
 }
 
 export const useCourseRoster = (courseId: string | undefined) =>

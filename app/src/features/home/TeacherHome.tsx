@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type Block, isInWindow } from '@university-staff/core/attendance';
 import { useTranslation } from 'react-i18next';
 import { RefusedMarks } from '@/features/attendance';
 import { BlockRow } from '@/features/courses/BlockRow';
 import { findCourse } from '@/features/courses/course';
-import { IncompleteBlocks } from '@/features/courses/IncompleteBlocks';
 import { useBlocks, useCourses } from '@/features/courses/queries';
 import { upcomingOf } from '@/features/courses/schedule';
 import { useNow, useToday } from '@/platform/clock';
@@ -12,9 +11,10 @@ import { useRefreshOnReturn } from '@/platform/useRefreshOnReturn';
 import { Empty, QueryView, SectionTitle } from '@/ui';
 import { ClassCard } from './ClassCard';
 import { QuickAccess } from './QuickAccess';
+import { Reminders } from './Reminders';
 
 export function TeacherHome() {
-  const blocks = useBlocks();
+  const blocks = useBlocks(undefined, { isWatched: useIsFocused() });
   useRefreshOnReturn(blocks);
   return (
     <>
@@ -41,7 +41,7 @@ function TeachingDay({ blocks }: { blocks: Block[] }) {
 
   return (
     <>
-      <IncompleteBlocks look="banner" blocks={blocks} courses={courses} />
+      <Reminders blocks={blocks} courses={courses} />
       {upcoming && (
         <ClassCard
           block={upcoming}

@@ -5,13 +5,13 @@ import type { Register } from '../data/register';
 import { useBlock, useCurrentRegister, useRegister } from '../data/registerStore';
 import type { ManualTools } from '../useManualTools';
 
-/** Marks the rest of the class, or of the chosen section, and offers to undo the last such change. */
+/** Marks the rest of the class, or of the chosen group, and offers to undo the last such change. */
 export function BulkMarking({ tools }: { tools: ManualTools }) {
   const { t } = useTranslation();
   const { block, refusal } = useBlock();
-  const { search, isInSection, bulkChange, setBulkChange } = tools;
+  const { search, group, bulkChange, setBulkChange } = tools;
   const currentRegister = useCurrentRegister();
-  const remainingIn = ({ rows }: Register) => rows.filter((row) => !row.mark && isInSection(row));
+  const remainingIn = ({ rows }: Register) => rows.filter((row) => !row.mark && group.includes(row));
   const count = useRegister((register) => remainingIn(register).length);
   // During a search "the remaining" would be ambiguous, and the keyboard needs the room.
   if (refusal('mark') || block.state === 'closed' || search !== '') return null;

@@ -7,7 +7,6 @@ import { dotted } from '@/platform/text';
 import { Avatar, Badge, Card, markStatusTones, Row, space, Stack, Text } from '@/ui';
 import type { Student } from '../data/register';
 import { markLabel, markTime } from '../markLabel';
-import { useIsNarrow } from '../useIsNarrow';
 import { SharedDeviceFlag } from './SharedDeviceFlag';
 
 interface Props {
@@ -19,21 +18,23 @@ interface Props {
 
 export const CheckInRow = memo(function CheckInRow({ row, course, isWaiting, onInspect }: Props) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const { name, sectionIds, mark } = row;
-  const badge = <Badge tone={mark ? markStatusTones[mark.status] : 'neutral'} label={markLabel(t, mark)} />;
   return (
     <Card onPress={() => onInspect(row)} style={styles.card}>
       <Avatar name={name} />
       <Stack grow>
         <Text variant="strong">{name}</Text>
-        <Text variant="meta">
-          {dotted(...sectionLabels(course, sectionIds), isWaiting ? t('attendance.waiting') : markTime(mark))}
-        </Text>
+        <Row spread wrap gap="xs">
+          <Text variant="meta">
+            {dotted(
+              ...sectionLabels(course, sectionIds),
+              isWaiting ? t('attendance.waiting') : markTime(mark),
+            )}
+          </Text>
+          <Badge tone={mark ? markStatusTones[mark.status] : 'neutral'} label={markLabel(t, mark)} />
+        </Row>
         {mark?.sharedDevice && <SharedDeviceFlag />}
-        {isNarrow && <Row style={styles.below}>{badge}</Row>}
       </Stack>
-      {!isNarrow && badge}
     </Card>
   );
 });
@@ -46,5 +47,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.between,
   },
-  below: { marginTop: space.xs },
 });

@@ -1,10 +1,9 @@
 import { MarkStatus } from '@university-staff/core/attendance';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { Badge, markStatusTones, Row, Stack } from '@/ui';
+import { Badge, markStatusTones, Row, Stack, useIsNarrow } from '@/ui';
 import { unmarkedCount } from '../data/register';
 import { useRegister } from '../data/registerStore';
-import { useIsNarrow } from '../useIsNarrow';
 
 export function CountBadges() {
   const { t } = useTranslation();

@@ -1,18 +1,17 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sectionLabel } from '@/features/courses/course';
-import { useCourse } from '@/features/courses/queries';
 import { searchFor } from '@/platform/text';
-import { Chips, List, SearchField, useKeyboardOpen } from '@/ui';
+import { List, type ListRef, SearchField, useIsNarrow, useKeyboardOpen } from '@/ui';
 import type { Student } from '../data/register';
 import { useBlock, useRegister } from '../data/registerStore';
-import { EVERY_SECTION, type ManualTools } from '../useManualTools';
+import type { ManualTools } from '../useManualTools';
 import { ConnectionNotice } from './ConnectionNotice';
 import { CopyPrevious } from './CopyPrevious';
 import { CountBadges } from './CountBadges';
 import { EmptyRoster } from './EmptyRoster';
-import { HistorySheet } from './HistorySheet';
+import { GroupChips } from './GroupChips';
 import { MarkRow } from './MarkRow';
+import { MarkSheet } from './MarkSheet';
 import { RefusedMarks } from './RefusedMarks';
 import { StateNotice } from './StateNotice';
 
@@ -21,47 +20,47 @@ export function ManualMode({ tools }: { tools: ManualTools }) {
   const { block, refusal } = useBlock();
   const students = useRegister((register) => register.students);
   const [inspected, setInspected] = useState<Student | null>(null);
-  const sections =
-    useCourse(block.sectionId).data?.sections.filter(({ id }) => block.sectionIds.includes(id)) ?? [];
+  const list = useRef<ListRef<Student>>(null);
   const matches = searchFor(tools.search);
   const shown = students.filter(
-    (student) => tools.isInSection(student) && matches(student.name, student.studentId),
+    (student) => tools.group.includes(student) && matches(student.name, student.studentId),
   );
   const isTyping = useKeyboardOpen();
   const canMark = !refusal('mark');
 
+  function search(text: string) {
+    tools.setSearch(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  // The search stays at hand far down a long roster, unless the screen has no room to spare.
+  const isSearchPinned = !useIsNarrow();
+  const searchField = (
+    <SearchField label={t('attendance.search')} value={tools.search} onChangeText={search} />
+  );
   const header = (
     <>
+      {!isSearchPinned && searchField}
       <ConnectionNotice />
       <RefusedMarks blockId={block.id} />
       <StateNotice />
-      <SearchField label={t('attendance.search')} value={tools.search} onChangeText={tools.setSearch} />
-      {sections.length > 1 && (
-        <Chips
-          label={t('attendance.section')}
-          value={tools.sectionId}
-          onChange={tools.setSectionId}
-          options={[
-            { value: EVERY_SECTION, label: t('common.all') },
-            ...sections.map((section) => ({ value: section.id, label: sectionLabel(section) })),
-          ]}
-        />
-      )}
+      <GroupChips group={tools.group} onChange={tools.setGroup} />
       {!isTyping && <CountBadges />}
       {!isTyping && canMark && block.state !== 'closed' && <CopyPrevious onCopied={tools.setBulkChange} />}
     </>
   );
-  const empty = students.length > 0 ? 'noMatch' : 'noStudents';
   return (
     <>
+      {isSearchPinned && searchField}
       <List
+        ref={list}
         data={shown}
         keyExtractor={keyOf}
         renderItem={({ item }) => <MarkRow student={item} disabled={!canMark} onInspect={setInspected} />}
         header={header}
-        empty={<EmptyRoster cause={empty} />}
+        empty={<EmptyRoster cause={students.length > 0 ? 'noMatch' : 'noStudents'} />}
       />
-      {inspected && <HistorySheet student={inspected} onClose={() => setInspected(null)} />}
+      {inspected && <MarkSheet student={inspected} onClose={() => setInspected(null)} />}
     </>
   );
 }

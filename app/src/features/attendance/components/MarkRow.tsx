@@ -1,34 +1,14 @@
-import { MarkStatus } from '@university-staff/core/attendance';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { dotted } from '@/platform/text';
-import {
-  colors,
-  Icon,
-  type IconName,
-  markStatusTones,
-  radius,
-  size,
-  space,
-  surface,
-  Text,
-  tones,
-  Touchable,
-} from '@/ui';
-import { toggleMark } from '../data/marking';
+import { size, space, surface, Text, Touchable, useIsNarrow } from '@/ui';
 import type { Student } from '../data/register';
-import { useCurrentRegister, useRegister } from '../data/registerStore';
+import { useRegister } from '../data/registerStore';
 import { markLabel, markTime } from '../markLabel';
-import { useIsNarrow } from '../useIsNarrow';
+import { MarkToggles } from './MarkToggles';
 import { SharedDeviceFlag } from './SharedDeviceFlag';
-
-const ICONS: Record<MarkStatus, IconName> = {
-  present: 'checkmark',
-  absent: 'close',
-  justified: 'document-text-outline',
-};
 
 interface Props {
   student: Student;
@@ -39,7 +19,6 @@ interface Props {
 export const MarkRow = memo(function MarkRow({ student, disabled, onInspect }: Props) {
   const { t } = useTranslation();
   const { studentId, name } = student;
-  const currentRegister = useCurrentRegister();
   // Every row's selectors run on every tap, so they only look up; the wording waits for a redraw.
   const mark = useRegister(useShallow(({ marks }) => marks.get(studentId)));
   const isWaiting = useRegister(({ waiting }) => waiting.has(studentId));
@@ -71,27 +50,7 @@ export const MarkRow = memo(function MarkRow({ student, disabled, onInspect }: P
           </Text>
           {sharedDevice && <SharedDeviceFlag />}
         </Touchable>
-        {MarkStatus.options.map((option) => {
-          const isOn = option === status;
-          const fill = colors[tones[markStatusTones[option]].text];
-          return (
-            <Touchable
-              key={option}
-              aria-label={`${t(`common.markStatus.${option}`)}: ${name}`}
-              aria-pressed={isOn}
-              accessibilityState={{ selected: isOn }}
-              disabled={disabled}
-              onPress={() => void toggleMark(currentRegister(), studentId, option)}
-              style={[
-                styles.toggle,
-                isOn && { backgroundColor: fill, borderColor: fill },
-                disabled && styles.disabled,
-              ]}
-            >
-              <Icon name={ICONS[option]} color={isOn ? 'onHero' : 'neutral'} />
-            </Touchable>
-          );
-        })}
+        <MarkToggles student={student} status={status} disabled={disabled} />
       </View>
     </View>
   );
@@ -101,15 +60,4 @@ const styles = StyleSheet.create({
   card: { ...surface, padding: space.sm, paddingLeft: space.md, gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   person: { flex: 1, minHeight: size.target, justifyContent: 'center' },
-  toggle: {
-    width: size.target,
-    height: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.page,
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderRadius: radius.card,
-  },
-  disabled: { opacity: 0.4 },
 });

@@ -28,7 +28,7 @@ export interface WaitingMark {
 }
 
 export type Student = Omit<RosterRow, 'mark'>;
-export type BlockHead = Omit<BlockDetail, 'roster' | 'counts' | 'revision'>;
+type BlockHead = Omit<BlockDetail, 'roster' | 'counts' | 'revision'>;
 export type KnownBlock = BlockHead & Pick<BlockDetail, 'roster'>;
 
 /** A block as the teacher sees it: what the server last said, under the taps that it has yet to hear. */

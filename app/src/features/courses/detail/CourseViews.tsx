@@ -8,7 +8,7 @@ import { useToday } from '@/platform/clock';
 import { Button, Empty, List, Segments } from '@/ui';
 import type { Course } from '../course';
 import { IncompleteBlocks } from '../IncompleteBlocks';
-import { type Week, weeksAround } from '../schedule';
+import { type Week, weeksAround, incompleteOf } from '../schedule';
 import { EVERYONE, filterRoster } from './rosterFilter';
 import { RosterFilters } from './RosterFilters';
 import { StudentRow } from './StudentRow';
@@ -40,7 +40,7 @@ export function CourseViews({ course, report, onRefresh }: Props) {
 
   function openBlock({ id }: Block) {
     setChosenId(null);
-    navigation.navigate('Block', { blockId: id });
+    navigation.navigate('Block', { blockId: id, ...(chosenId && { studentId: chosenId, view: 'manual' }) });
   }
 
   const header = (
@@ -56,7 +56,7 @@ export function CourseViews({ course, report, onRefresh }: Props) {
       {view === 'roster' && report.students.length > 0 && (
         <RosterFilters course={course} filter={filter} onChange={setFilter} />
       )}
-      {view === 'blocks' && <IncompleteBlocks look="banner" blocks={report.blocks} courses={[course]} />}
+      {view === 'blocks' && <IncompleteBlocks look="banner" blocks={incompleteOf(report.blocks, [course])} />}
       {view === 'blocks' && !showsEarlier && earlier.length > 0 && (
         <Button
           variant="secondary"

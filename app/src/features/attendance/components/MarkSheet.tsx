@@ -7,20 +7,34 @@ import { useCourse } from '@/features/courses/queries';
 import { useFormat } from '@/platform/format';
 import { routeQuery } from '@/platform/queries';
 import { dotted } from '@/platform/text';
-import { Badge, Empty, ListRow, markStatusTones, Notice, QueryView, Sheet } from '@/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  ListRow,
+  markStatusTones,
+  Notice,
+  QueryView,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+} from '@/ui';
 import type { Student } from '../data/register';
-import { useRegister } from '../data/registerStore';
+import { useBlock, useRegister } from '../data/registerStore';
 import { markLabel } from '../markLabel';
+import { MarkToggles } from './MarkToggles';
 
 interface Props {
   student: Student;
   onClose: () => void;
 }
 
-/** Who changed one student's mark and when, newest first. */
-export function HistorySheet({ student: { studentId, name, sectionIds }, onClose }: Props) {
+/** One student's mark, and who changed it and when, newest first. */
+export function MarkSheet({ student, onClose }: Props) {
+  const { studentId, name, sectionIds } = student;
   const { t } = useTranslation();
-  const block = useRegister((register) => register.block);
+  const { block, refusal } = useBlock();
   const mark = useRegister(({ marks }) => marks.get(studentId));
   const isWaiting = useRegister(({ waiting }) => waiting.has(studentId));
   const labels = sectionLabels(useCourse(block.sectionId).data, sectionIds);
@@ -33,22 +47,30 @@ export function HistorySheet({ student: { studentId, name, sectionIds }, onClose
   const { refetch } = history;
   useEffect(() => void refetch({ cancelRefetch: false }), [refetch, isWaiting, mark?.markedAt]);
 
+  // At the foot, the buttons stay where they are as the history grows.
+  const footer = (
+    <>
+      <Card>
+        <Row gap="xs">
+          <Stack grow>
+            <Text variant="strong">{markLabel(t, mark)}</Text>
+            {isWaiting && <Text variant="meta">{t('attendance.waiting')}</Text>}
+          </Stack>
+          <MarkToggles student={student} status={mark?.status} disabled={refusal('mark') !== null} />
+        </Row>
+      </Card>
+      <Button label={t('attendance.done')} onPress={onClose} />
+    </>
+  );
   return (
-    <Sheet visible title={name} message={dotted(studentId, ...labels)} onClose={onClose}>
-      {isWaiting && (
-        <Notice icon="cloud-upload-outline" message={dotted(markLabel(t, mark), t('attendance.waiting'))} />
-      )}
+    <Sheet visible title={name} message={dotted(studentId, ...labels)} onClose={onClose} footer={footer}>
       {mark?.sharedDevice && (
         <Notice tone="warning" icon="phone-portrait-outline" message={t('attendance.history.sharedDevice')} />
       )}
       <QueryView query={history}>
         {(entries) =>
           entries.length === 0 ? (
-            <Empty
-              icon="time-outline"
-              title={t('attendance.history.none')}
-              message={t('attendance.history.noneHint')}
-            />
+            <Text variant="meta">{t('attendance.history.none')}</Text>
           ) : (
             entries.map((entry, index) => <Change key={index} entry={entry} />)
           )
