@@ -45,13 +45,17 @@ test('check 4: check-ins move the count and the filters, and a shared device is 
   const code = await readCode(page);
   for (const { studentId } of students.slice(0, 2)) await demo.checkIn(studentId, code, 'one-phone');
   await expect(page.getByText('Present (code)')).toHaveCount(2);
-  await expect(page.getByText('Shared device')).toHaveCount(2);
-  await page.getByRole('radio', { name: 'Not yet 70' }).click();
+  await expect(page.getByText('Shared device', { exact: true })).toHaveCount(2);
+  await demo.checkIn(students[9].studentId, code, 'own-phone');
+  await expect(page.getByText('Present (code)')).toHaveCount(3);
+  await page.getByRole('radio', { name: 'Shared device 2' }).click();
+  await expect(page.getByText('Present (code)')).toHaveCount(2);
+  await page.getByRole('radio', { name: 'Not yet 69' }).click();
   await expect(page.getByText('Present (code)')).toHaveCount(0);
 
   await button(page, 'Projector view').click();
   await demo.checkIn(students[2].studentId, code);
-  await expect(page.getByRole('dialog')).toContainText('3 of 72 present');
+  await expect(page.getByRole('dialog')).toContainText('4 of 72 present');
   for (const { name } of students.slice(0, 4))
     await expect(page.getByText(name).filter({ visible: true })).toHaveCount(0);
 });

@@ -48,7 +48,9 @@ test("the roster narrows by search, risk and section, and a student's sheet has 
   const absences = page.getByRole('dialog').getByRole('button', { name: /Absent$/ });
   await expect(absences).toHaveCount(marks.split('A').length - 1);
   await absences.first().click();
-  await expect(page).toHaveURL(/\/app\/blocks\//);
+  await expect(page.getByRole('button', { name: /^Absent: /, pressed: true })).toHaveAccessibleName(
+    `Absent: ${name}`,
+  );
 });
 
 test("blocks open at today's week, and back works after a reload", async ({ page }) => {

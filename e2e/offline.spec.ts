@@ -57,13 +57,7 @@ test('marks on a block never opened outlive a restart and an expired session', a
   );
   const files = new FormData();
   files.append('files', new Blob([['section_id,student_id,from,to', ...rows].join('\n')]), 'enrolments.csv');
-  const admin = await demo.anonymous.post('/admin/login', { username: 'admin', password: 'demo' });
-  const imported = await fetch(`${demo.url}/admin/import`, {
-    method: 'POST',
-    body: files,
-    headers: { authorization: `Bearer ${admin.token}` },
-  });
-  expect(imported.status).toBe(200);
+  await (await demo.asAdmin()).post('/admin/import', files);
 
   await demo.moveClock(Date.parse(START) + 24 * 3_600_000);
   await page.evaluate(() => {

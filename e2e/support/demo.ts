@@ -9,10 +9,14 @@ const STUDENT_SECRET = 'browser-tests-only-0123456789abcdef0123456789';
 /** Calls the API with one token. Each call gives the reply's body, and throws on a refusal. */
 function api(url: string, token?: string) {
   const call = (method: string) => async (path: string, body?: unknown) => {
+    const isForm = body instanceof FormData;
     const response = await fetch(url + path, {
       method,
-      headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
-      body: JSON.stringify(body),
+      headers: {
+        ...(!isForm && { 'content-type': 'application/json' }),
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
+      body: isForm ? body : JSON.stringify(body),
     });
     const text = await response.text();
     if (!response.ok) throw new Error(`${method} ${path}: ${response.status} ${text}`);

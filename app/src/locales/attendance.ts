@@ -66,6 +66,8 @@ export const attendance = wording(
     connection: {
       kept_one: '{{count}} mark saved on this phone',
       kept_other: '{{count}} marks saved on this phone',
+      waiting_one: '{{count}} mark is saved on this phone, waiting to send',
+      waiting_other: '{{count}} marks are saved on this phone, waiting to send',
       sending_one: 'Sending {{count}} mark',
       sending_other: 'Sending {{count}} marks',
       sent: 'Back online · nothing left to send',
@@ -90,6 +92,7 @@ export const attendance = wording(
       noMarks: 'Nobody has a mark. The whole class will be absent.',
       confirm_one: 'Close and mark {{count}} absent',
       confirm_other: 'Close and mark {{count}} absent',
+      notHeld: 'Not held? Cancel the class',
       keepOpen: 'Keep it open',
       done: 'Attendance saved and closed',
     },
@@ -183,6 +186,8 @@ export const attendance = wording(
     connection: {
       kept_one: '{{count}} marca guardada',
       kept_other: '{{count}} marcas guardadas',
+      waiting_one: '{{count}} marca guardada en este teléfono, por enviar',
+      waiting_other: '{{count}} marcas guardadas en este teléfono, por enviar',
       sending_one: 'Enviando {{count}} marca',
       sending_other: 'Enviando {{count}} marcas',
       sent: 'Con conexión · nada por enviar',
@@ -207,6 +212,7 @@ export const attendance = wording(
       noMarks: 'Nadie tiene marca. Todo el curso quedará ausente.',
       confirm_one: 'Cerrar con {{count}} ausente',
       confirm_other: 'Cerrar con {{count}} ausentes',
+      notHeld: '¿No hubo clase? Suspéndela',
       keepOpen: 'Mantener abierta',
       done: 'Asistencia guardada y cerrada',
     },

@@ -1,4 +1,4 @@
-import { upcomingOf, weeksAround } from './schedule';
+import { isAnyUnderWay, upcomingOf, weeksAround } from './schedule';
 
 const term = ['2027-03-08', '2027-03-13', '2027-03-15', '2027-03-29'].map((date) => ({ date }));
 
@@ -24,4 +24,16 @@ test('the upcoming class is the first that has not ended and still needs attenda
   expect(upcomingOf(blocks, Date.parse('2027-04-14T11:59:00Z'))).toBe(blocks[0]);
   expect(upcomingOf(blocks, Date.parse('2027-04-14T12:00:00Z'))).toBe(blocks[4]);
   expect(upcomingOf(blocks, Date.parse('2027-04-14T16:00:00Z'))).toBeUndefined();
+});
+
+test.each([
+  ['scheduled', '09:49', false],
+  ['scheduled', '09:50', true],
+  ['scheduled', '11:20', false],
+  ['open', '13:19', true],
+  ['open', '13:20', false],
+  ['closed', '10:30', false],
+])('a %s block of 10:00 to 11:20 is under way at %s: %s', (state, time, expected) => {
+  const block = { state, startsAt: '2027-04-14T10:00:00Z', endsAt: '2027-04-14T11:20:00Z' };
+  expect(isAnyUnderWay([block], Date.parse(`2027-04-14T${time}:00Z`))).toBe(expected);
 });

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type Block, isInWindow } from '@university-staff/core/attendance';
 import { useTranslation } from 'react-i18next';
-import { RefusedMarks } from '@/features/attendance';
+import { RefusedMarks, WaitingMarks } from '@/features/attendance';
 import { BlockRow } from '@/features/courses/BlockRow';
 import { findCourse } from '@/features/courses/course';
 import { useBlocks, useCourses } from '@/features/courses/queries';
@@ -14,11 +14,14 @@ import { QuickAccess } from './QuickAccess';
 import { Reminders } from './Reminders';
 
 export function TeacherHome() {
-  const blocks = useBlocks(undefined, { isWatched: useIsFocused() });
+  const isFocused = useIsFocused();
+  const blocks = useBlocks(undefined, { isWatched: isFocused });
   useRefreshOnReturn(blocks);
   return (
     <>
       <RefusedMarks />
+      {/* Under an open block, it would redraw at every tap. */}
+      {isFocused && <WaitingMarks />}
       <QueryView query={blocks}>{(term) => <TeachingDay blocks={term} />}</QueryView>
       <QuickAccess />
     </>

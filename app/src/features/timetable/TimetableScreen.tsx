@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlocks, useCourses, useTerms } from '@/features/courses/queries';
 import { useToday } from '@/platform/clock';
+import { useOnline } from '@/platform/connection';
 import { useFormat } from '@/platform/format';
 import { capitalize, dotted } from '@/platform/text';
 import { useRefreshOnReturn } from '@/platform/useRefreshOnReturn';
@@ -16,6 +17,7 @@ import { WeekGrid } from './WeekGrid';
 export function TimetableScreen() {
   const { t } = useTranslation();
   const format = useFormat();
+  const isOnline = useOnline();
   const today = useToday();
   const [offset, setOffset] = useState(0);
   // On a Sunday, the week to come is the one of interest.
@@ -39,7 +41,7 @@ export function TimetableScreen() {
       header={
         <TabHeader
           title={t('common.screens.Timetable')}
-          subtitle={blocks.data && format.lastUpdated(blocks.dataUpdatedAt)}
+          subtitle={isOnline && blocks.data ? format.lastUpdated(blocks.dataUpdatedAt) : undefined}
         />
       }
       onRefresh={() => Promise.all([blocks.refetch(), holidays.refetch()])}

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCourse } from '@/features/courses/queries';
 import { useOnline } from '@/platform/connection';
 import { errorMessage } from '@/platform/errorMessage';
 import { dotted } from '@/platform/text';
@@ -10,16 +9,16 @@ import { toast } from '@/platform/toast';
 import { Button, IconButton, Row } from '@/ui';
 import { reopenBlock } from '../data/blockActions';
 import { useBlock } from '../data/registerStore';
+import { useCancelClass } from '../useCancelClass';
 import { CloseSheet } from './CloseSheet';
 
 export function BlockFooter() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { block, refusal } = useBlock();
-  const sections = useCourse(block.sectionId).data?.sections;
-  const teachesIt = sections?.some(({ id, teaches }) => teaches && block.sectionIds.includes(id));
+  const cancelClass = useCancelClass();
   // Before its window opens a block has nothing to close, and is most often opened to call it off.
-  const canCancel = teachesIt && block.state === 'scheduled' && refusal('open');
+  const isEarly = block.state === 'scheduled' && refusal('open');
   const logbook = {
     icon: 'create-outline',
     variant: 'secondary',
@@ -31,24 +30,21 @@ export function BlockFooter() {
   if (isClosed && refusal('reopen')) return <Button {...logbook} />;
   return (
     <Row gap="md">
-      {isClosed ? <ReopenButton /> : canCancel ? <CancelButton /> : <CloseButton />}
+      {isClosed ? (
+        <ReopenButton />
+      ) : isEarly && cancelClass ? (
+        <Button
+          grow
+          variant="secondary"
+          icon="megaphone-outline"
+          label={t('attendance.cancelClass')}
+          onPress={cancelClass}
+        />
+      ) : (
+        <CloseButton />
+      )}
       <IconButton {...logbook} />
     </Row>
-  );
-}
-
-function CancelButton() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { block } = useBlock();
-  return (
-    <Button
-      grow
-      variant="secondary"
-      icon="megaphone-outline"
-      label={t('attendance.cancelClass')}
-      onPress={() => navigation.navigate('Notify', { sectionId: block.sectionId, blockId: block.id })}
-    />
   );
 }
 

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { errorMessage } from '@/platform/errorMessage';
 import { toast } from '@/platform/toast';
-import { Card, ConfirmSheet, Notice, Text } from '@/ui';
+import { Button, Card, ConfirmSheet, Notice, Text } from '@/ui';
 import { closeBlock } from '../data/blockActions';
 import { useRegister } from '../data/registerStore';
+import { useCancelClass } from '../useCancelClass';
 
 /** Names who will be absent. The list stays live, so a late check-in leaves it. */
 export function CloseSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { block, rows } = useRegister((register) => register);
   const close = useMutation({ mutationFn: closeBlock, onSuccess: () => toast(t('attendance.close.done')) });
+  const cancelClass = useCancelClass();
   const names = rows.filter(({ mark }) => !mark).map(({ name }) => name);
   const count = names.length;
   const hasNoMarks = count > 0 && count === rows.length;
@@ -32,6 +34,17 @@ export function CloseSheet({ onClose }: { onClose: () => void }) {
       {count > 0 && (
         <>
           {hasNoMarks && <Notice tone="danger" message={t('attendance.close.noMarks')} />}
+          {hasNoMarks && cancelClass && (
+            <Button
+              variant="secondary"
+              icon="megaphone-outline"
+              label={t('attendance.close.notHeld')}
+              onPress={() => {
+                onClose();
+                cancelClass();
+              }}
+            />
+          )}
           <Card>
             {/* One text, since a class can have hundreds. */}
             <Text variant="strong" style={styles.names}>

@@ -1,6 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { attendanceRoutes, type HistoryEntry } from '@university-staff/core/attendance';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sectionLabels } from '@/features/courses/course';
 import { useCourse } from '@/features/courses/queries';
@@ -38,14 +37,16 @@ export function MarkSheet({ student, onClose }: Props) {
   const mark = useRegister(({ marks }) => marks.get(studentId));
   const isWaiting = useRegister(({ waiting }) => waiting.has(studentId));
   const labels = sectionLabels(useCourse(block.sectionId).data, sectionIds);
+  const query = routeQuery(attendanceRoutes.history, { params: { id: block.id } });
   const history = useQuery({
-    ...routeQuery(attendanceRoutes.history, { params: { id: block.id } }),
+    ...query,
+    // A change asks anew, since a request already on its way would answer without it.
+    queryKey: [...query.queryKey, isWaiting, mark?.markedAt],
+    placeholderData: keepPreviousData,
     meta: { stored: false },
     gcTime: 0,
     select: (entries) => entries.filter((entry) => entry.studentId === studentId).reverse(),
   });
-  const { refetch } = history;
-  useEffect(() => void refetch({ cancelRefetch: false }), [refetch, isWaiting, mark?.markedAt]);
 
   // At the foot, the buttons stay where they are as the history grows.
   const footer = (
