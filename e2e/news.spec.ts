@@ -78,3 +78,30 @@ test('the banner, the card mark and the alert lead to the block, and clear toget
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(page.getByRole('button', { name: '1 block has incomplete attendance' })).toBeVisible();
 });
+
+test('a full page of newer news hides no alert, and leads on to older news', async ({ page, demo }) => {
+  const admin = await demo.asAdmin();
+  const official = await demo.as('official');
+  const oldest = (await official.get('/news')).at(-1);
+  const item = { title: 'Filler', body: 'Text', sourcePortal: 'Portal', sourceRef: 'N-1' };
+  for (let count = 0; count < 50; count++) await admin.post('/admin/news', item);
+  await expect.poll(() => official.get('/news')).toHaveLength(53);
+
+  await signIn(page);
+  await page.getByRole('button', { name: 'News · 52 unread' }).click();
+  await page.getByRole('radio', { name: 'Attendance alerts' }).click();
+  await expect(alerts(page)).toHaveCount(2);
+  await page.getByRole('radio', { name: 'Academic' }).click();
+  const older = page.getByRole('button', { name: 'Show older news' });
+  const wanted = page.getByRole('button', { name: oldest.title });
+  await expect(async () => {
+    if (await older.isVisible()) await older.click({ timeout: 1000 });
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 100_000);
+    await expect(wanted).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+  await expect(older).toBeHidden();
+  await wanted.click();
+  await expect(page.getByText(oldest.body).last()).toBeVisible();
+  await expect(page.getByRole('heading', { name: oldest.title })).toBeVisible();
+});

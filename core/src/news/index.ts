@@ -2,10 +2,12 @@ import { z } from 'zod';
 import { resourceRoutes } from '../admin';
 import { Id, Instant, requiredText, route } from '../contract';
 
+const NewsKind = z.enum(['news', 'attendance_alert']);
+
 export const NewsItem = z
   .object({
     id: Id,
-    kind: z.enum(['news', 'attendance_alert']),
+    kind: NewsKind,
     title: z.string(),
     body: z.string(),
     sourcePortal: z.string(),
@@ -26,6 +28,13 @@ export const NewsItem = z
   .meta({ id: 'NewsItem' });
 export type NewsItem = z.infer<typeof NewsItem>;
 
+type Position = Pick<NewsItem, 'publishedAt' | 'id'>;
+
+export const isOlder = (a: Position, b: Position) =>
+  a.publishedAt === b.publishedAt ? a.id < b.id : a.publishedAt < b.publishedAt;
+
+export const newestFirst = (a: Position, b: Position) => (isOlder(a, b) ? 1 : -1);
+
 export const newsRoutes = {
   feed: route({
     method: 'get',
@@ -33,6 +42,7 @@ export const newsRoutes = {
     access: 'staff',
     summary: "Validated news and the caller's attendance alerts, newest first",
     query: z.object({
+      kind: NewsKind.optional().describe('Default: both'),
       before: Instant.optional().describe("The previous page's last `publishedAt`"),
       beforeId: Id.optional().describe("That item's id, so that others of the same instant are not skipped"),
       limit: z.coerce.number<number>().int().min(1).max(1000).default(200),
@@ -49,7 +59,7 @@ export const NewsInput = z.object({
   sourceRef: requiredText(200)
     .refine((ref) => ref !== '.' && ref !== '..', 'Not a reference')
     .describe('The reference that the portal is asked to confirm'),
-  publishedAt: Instant.nullish().describe('Default: now'),
+  publishedAt: Instant.nullish().describe('Default: now. An item stays hidden until then.'),
 });
 export type NewsInput = z.infer<typeof NewsInput>;
 

@@ -5,6 +5,7 @@ import { useStaff } from '@/platform/session';
 import { useRefreshOnReturn } from '@/platform/useRefreshOnReturn';
 import { Chips, Empty, IconButton, List, QueryView, Screen, TabHeader } from '@/ui';
 import { NewsCard } from './NewsCard';
+import { OlderNews } from './OlderNews';
 import { useNews } from './queries';
 import { markRead, useUnread } from './readState';
 
@@ -62,6 +63,7 @@ export function NewsScreen() {
             getItemType={({ kind }) => kind}
             renderItem={({ item }) => <NewsCard item={item} isUnread={unread.has(item.id)} />}
             empty={empty}
+            ListFooterComponent={filter === 'alerts' ? null : <OlderNews news={news} />}
             onRefresh={news.refetch}
           />
         )}

@@ -3,8 +3,9 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useStaff } from '@/platform/session';
 import { deviceStorage } from '@/platform/storage';
+import { PAGE_SIZE } from './queries';
 
-/** Several times what the feed holds, so that only items long gone from it are forgotten. */
+/** Several times what can be unread, so that only items long gone from the first page are forgotten. */
 const REMEMBERED = 1000;
 
 type ReadIdsByStaff = Record<string, string[]>;
@@ -19,9 +20,10 @@ export function markRead(staffId: string, ids: readonly string[]) {
   }));
 }
 
-/** The ids among `items` that this person has not opened on this device. */
+/** The ids among `items` that this person has not opened on this device. Older pages hold nothing new. */
 export function useUnread(items: readonly NewsItem[] = []): ReadonlySet<string> {
   const staff = useStaff();
   const read = new Set(useReadIds((byStaff) => byStaff[staff.id]));
-  return new Set(items.map(({ id }) => id).filter((id) => !read.has(id)));
+  const recent = items.filter(({ blockId }, position) => blockId || position < PAGE_SIZE);
+  return new Set(recent.map(({ id }) => id).filter((id) => !read.has(id)));
 }

@@ -1,7 +1,8 @@
 import { incompleteAt } from '@university-staff/core/attendance';
 import type { Staff } from '@university-staff/core/auth';
 import { toInstant } from '@university-staff/core/calendar';
-import type { NewsItem } from '@university-staff/core/news';
+import type { ParsedInput } from '@university-staff/core/contract';
+import { isOlder, newestFirst, type NewsItem, type newsRoutes } from '@university-staff/core/news';
 import type { News } from '../../generated/prisma/client';
 import type { Context } from '../../platform/context';
 import { incompleteBlocks } from '../attendance';
@@ -37,31 +38,28 @@ async function attendanceAlerts({ db, clock, settings }: Context, staffId: strin
   });
 }
 
-interface Page {
-  before?: string;
-  beforeId?: string;
-  limit: number;
-}
+type Page = ParsedInput<typeof newsRoutes.feed>['query'];
 
-type Position = Pick<NewsItem, 'publishedAt' | 'id'>;
-
-const isOlder = (a: Position, b: Position) =>
-  a.publishedAt === b.publishedAt ? a.id < b.id : a.publishedAt < b.publishedAt;
-
-export async function readFeed(context: Context, staff: Staff, { before, beforeId = '', limit }: Page) {
+async function publishedNews({ db, clock }: Context, { before, beforeId = '', limit }: Page) {
   const older = before && {
     OR: [{ publishedAt: { lt: before } }, { publishedAt: before, id: { lt: beforeId } }],
   };
+  const news = await db.prisma.news.findMany({
+    where: { validated: true, publishedAt: { lte: toInstant(clock.now()) }, ...older },
+    orderBy: [{ publishedAt: 'desc' }, { id: 'desc' }],
+    take: limit,
+  });
+  return news.map(toNewsItem);
+}
+
+export async function readFeed(context: Context, staff: Staff, page: Page) {
+  const { kind, before, beforeId = '', limit } = page;
   const [news, alerts] = await Promise.all([
-    context.db.prisma.news.findMany({
-      where: { validated: true, ...older },
-      orderBy: [{ publishedAt: 'desc' }, { id: 'desc' }],
-      take: limit,
-    }),
-    staff.role === 'academic' ? attendanceAlerts(context, staff.id) : [],
+    kind === 'attendance_alert' ? [] : publishedNews(context, page),
+    kind === 'news' || staff.role !== 'academic' ? [] : attendanceAlerts(context, staff.id),
   ]);
-  return [...alerts, ...news.map(toNewsItem)]
+  return [...alerts, ...news]
     .filter((item) => !before || isOlder(item, { publishedAt: before, id: beforeId }))
-    .sort((a, b) => (isOlder(a, b) ? 1 : -1))
+    .sort(newestFirst)
     .slice(0, limit);
 }

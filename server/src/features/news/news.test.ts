@@ -66,6 +66,14 @@ test('a confirmation of the old reference does not validate an edit made meanwhi
   expect([await confirmation(item), await feed()]).toEqual(['unconfirmed', []]);
 });
 
+test('an item dated ahead waits for its time', async () => {
+  const publishedAt = new Date(server.clock.now() + HOUR).toISOString();
+  const item = await publish({ publishedAt });
+  expect([await confirmation(item), await feed()]).toEqual(['confirmed', []]);
+  await server.moveTo(publishedAt);
+  expect(await titles()).toEqual(['Calendario']);
+});
+
 test('pages run newest first, with attendance alerts in their place', async () => {
   for (const day of ['07', '09', '06'])
     await publish({ title: day, publishedAt: `2027-03-${day}T12:00:00Z` });
@@ -75,7 +83,9 @@ test('pages run newest first, with attendance alerts in their place', async () =
   expect(await titles({ limit: 2 })).toEqual(['09', alert]);
   expect(await titles({ before: '2027-03-09T09:00:00-03:00', limit: 2 })).toEqual([alert, '07']);
   expect(await titles({ before: '2027-03-07T12:00:00Z' })).toEqual(['06']);
-  for (const query of ['limit=0', 'before=yesterday'])
+  expect(await titles({ kind: 'news', limit: 2 })).toEqual(['09', '07']);
+  expect(await titles({ kind: 'attendance_alert', limit: 1 })).toEqual([alert]);
+  for (const query of ['limit=0', 'kind=gossip', 'before=yesterday'])
     expect(refusal(await u.teacher.get(`/news?${query}`))).toBe('400 invalid');
 });
 
