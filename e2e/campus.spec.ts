@@ -61,7 +61,10 @@ test('the map filters by campus, searches without accents and hands over directi
   await expect(page.getByRole('dialog')).toBeVisible();
 });
 
-test("the menu opens on today, and shows each weekday's dishes and prices", async ({ page, demo }) => {
+test("the menu opens on today, shows each weekday's dishes, and looks ahead at weekends", async ({
+  page,
+  demo,
+}) => {
   await publish(demo, 'Aaa');
   await signIn(page, 'official');
   await openSection(page, 'Menu');
@@ -72,6 +75,13 @@ test("the menu opens on today, and shows each weekday's dishes and prices", asyn
   await expect(page.getByText('Aaa fish')).toBeVisible();
   await page.getByRole('tab', { name: 'Mon 12' }).click();
   await expect(page.getByText('No dishes on this day')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Casino Oriente' }).click();
+  await demo.moveClock('2027-04-17T00:05:00-04:00');
+  await page.reload();
+  await expect(page.getByText('Next week · prices in CLP')).toBeVisible();
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('Mon19');
+  await expect(page.getByRole('radio', { checked: true })).toHaveText('Casino Oriente');
 });
 
 test('screens that were never visited work offline, with their age', async ({ page, demo, setOffline }) => {

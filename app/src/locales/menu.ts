@@ -2,18 +2,20 @@ import { wording } from './wording';
 
 export const menu = wording(
   {
-    subtitle: 'This week · prices in CLP',
+    thisWeek: 'This week · prices in CLP',
+    nextWeek: 'Next week · prices in CLP',
     site: 'Site',
     day: 'Day',
-    notPublishedHint: "This week's dishes appear here once the cafeteria publishes them.",
+    notPublishedHint: 'The dishes appear here once the cafeteria publishes them.',
     noDishes: 'No dishes on this day',
     noDishesHint: 'Try another day or another site.',
   },
   {
-    subtitle: 'Esta semana · precios en CLP',
+    thisWeek: 'Esta semana · precios en CLP',
+    nextWeek: 'Próxima semana · precios en CLP',
     site: 'Casino',
     day: 'Día',
-    notPublishedHint: 'Los platos de esta semana aparecerán aquí cuando el casino los publique.',
+    notPublishedHint: 'Los platos aparecerán aquí cuando el casino los publique.',
     noDishes: 'No hay platos este día',
     noDishesHint: 'Prueba con otro día u otro casino.',
   },

@@ -26,8 +26,7 @@ export const MenuInput = z.object(fields).superRefine(({ weekStart, days }, cont
 });
 export type MenuInput = z.infer<typeof MenuInput>;
 
-export const MenuWeek = z.object({ id: Id, ...fields }).meta({ id: 'MenuWeek' });
-export type MenuWeek = z.infer<typeof MenuWeek>;
+const MenuWeek = z.object({ id: Id, ...fields }).meta({ id: 'MenuWeek' });
 
 export const menuRoutes = {
   sites: route({

@@ -1,25 +1,31 @@
-import { mondayOf } from '@university-staff/core/calendar';
 import { menuRoutes } from '@university-staff/core/menu';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/platform/clock';
 import { invalidateRoutes } from '@/platform/queries';
 import { useRefreshOnReturn } from '@/platform/useRefreshOnReturn';
 import { Chips, QueryView, Screen, TabHeader } from '@/ui';
+import { chooseSite, useChosenSite } from './chosenSite';
 import { useSites } from './queries';
 import { NotPublished, SiteMenu } from './SiteMenu';
+import { menuWeekOn } from './week';
 
 export function MenuScreen() {
   const { t } = useTranslation();
-  const monday = mondayOf(useToday());
+  const today = useToday();
+  const monday = menuWeekOn(today);
   const sites = useSites();
-  const [chosen, setChosen] = useState<string>();
+  const chosen = useChosenSite(({ name }) => name);
   useRefreshOnReturn(sites);
   const site = sites.data?.find((name) => name === chosen) ?? sites.data?.[0];
 
   return (
     <Screen
-      header={<TabHeader title={t('common.screens.Menu')} subtitle={t('menu.subtitle')} />}
+      header={
+        <TabHeader
+          title={t('common.screens.Menu')}
+          subtitle={t(monday > today ? 'menu.nextWeek' : 'menu.thisWeek')}
+        />
+      }
       onRefresh={() => invalidateRoutes(menuRoutes.sites, menuRoutes.week)}
     >
       {/* With a site, the age that matters is its menu's. */}
@@ -33,7 +39,7 @@ export function MenuScreen() {
                 label={t('menu.site')}
                 options={names.map((name) => ({ value: name, label: name }))}
                 value={site}
-                onChange={setChosen}
+                onChange={chooseSite}
               />
               <SiteMenu key={monday} site={site} monday={monday} />
             </>

@@ -1,4 +1,3 @@
-import { addDays, clampDay } from '@university-staff/core/calendar';
 import { type Dish, menuDates } from '@university-staff/core/menu';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +17,7 @@ export function SiteMenu({ site, monday }: { site: string; monday: string }) {
   const week = useMenuWeek(site, monday);
   const [chosen, setChosen] = useState<string>();
   useRefreshOnReturn(week);
-  const date = chosen ?? clampDay(today, monday, addDays(monday, 4));
+  const date = chosen ?? (today < monday ? monday : today);
 
   return (
     <QueryView query={week}>

@@ -1,9 +1,9 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { mondayOf } from '@university-staff/core/calendar';
 import { menuRoutes } from '@university-staff/core/menu';
 import { call, reasonOf } from '@/platform/api';
 import { serverNow, wallClock } from '@/platform/clock';
 import { queryClient, routeQuery } from '@/platform/queries';
+import { menuWeekOn } from './week';
 
 const sitesQuery = routeQuery(menuRoutes.sites);
 
@@ -24,6 +24,6 @@ export const useMenuWeek = (site: string, monday: string) => useQuery(weekQuery(
 
 export async function prefetch() {
   const sites = await queryClient.fetchQuery(sitesQuery);
-  const monday = mondayOf(wallClock(serverNow()).date);
+  const monday = menuWeekOn(wallClock(serverNow()).date);
   await Promise.all(sites.map((site) => queryClient.prefetchQuery(weekQuery(site, monday))));
 }
