@@ -27,6 +27,7 @@ export const refusals = wording(english as Record<RefusalReason, string>, {
   already_exists: 'Esto ya existe',
   confirm_removals: 'Esta importación elimina muchos datos; confírmalo para continuar',
   code_expired: 'Código vencido',
+  activity_ended: 'Esta actividad ya terminó',
   too_large: 'La solicitud es demasiado grande',
   import_invalid: 'Los archivos tienen problemas; no se importó nada',
   too_many_attempts: 'Demasiados intentos; prueba de nuevo en unos minutos',

@@ -12,6 +12,7 @@ export * from './DiscardGuard';
 export * from './Empty';
 export * from './Fact';
 export * from './FieldError';
+export * from './Happening';
 export * from './Header';
 export * from './Icon';
 export * from './IconButton';

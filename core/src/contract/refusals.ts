@@ -22,6 +22,7 @@ export const REFUSALS = {
   already_exists: [409, 'This already exists'],
   confirm_removals: [409, 'This import removes a lot; confirm the removals to go on'],
   code_expired: [410, 'Code expired'],
+  activity_ended: [410, 'This activity has ended'],
   too_large: [413, 'The request is too large'],
   import_invalid: [422, 'The files have problems; nothing was imported'],
   too_many_attempts: [429, 'Too many attempts; try again in a few minutes'],

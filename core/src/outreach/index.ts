@@ -27,6 +27,8 @@ export const OutreachActivity = z
   .meta({ id: 'OutreachActivity' });
 export type OutreachActivity = z.infer<typeof OutreachActivity>;
 
+export const hasEnded = ({ end }: Pick<OutreachActivity, 'end'>, now: number) => Date.parse(end) < now;
+
 const membership = {
   path: '/outreach/:id/join',
   access: 'staff',
@@ -42,7 +44,12 @@ export const outreachRoutes = {
     summary: "Activities that have not ended, and the caller's own of the last year, by start",
     reply: z.array(OutreachActivity),
   }),
-  join: route({ ...membership, method: 'post', summary: 'Take a place', refusals: ['full'] }),
+  join: route({
+    ...membership,
+    method: 'post',
+    summary: 'Take a place',
+    refusals: ['full', 'activity_ended'],
+  }),
   leave: route({ ...membership, method: 'delete', summary: 'Give the place back' }),
 };
 

@@ -4,7 +4,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { wallClock } from '@/platform/clock';
 import { useFormat } from '@/platform/format';
 import { capitalize } from '@/platform/text';
-import { DetailHeader, Empty, Fact, HeroCard, QueryView, Screen, Stack, Text } from '@/ui';
+import { DetailHeader, Empty, Happening, QueryView, Screen } from '@/ui';
 import { useEvents } from './queries';
 
 export function EventScreen({ route }: RootScreenProps<'Event'>) {
@@ -20,26 +20,8 @@ export function EventScreen({ route }: RootScreenProps<'Event'>) {
   );
 }
 
-function Details({ event: { title, description, start, place } }: { event: CampusEvent }) {
+function Details({ event }: { event: CampusEvent }) {
   const format = useFormat();
-  const { date, time } = wallClock(start);
-  return (
-    <Stack gap="gutter">
-      <HeroCard>
-        <Text variant="heading" color="onHero" role="heading" aria-level={2}>
-          {title}
-        </Text>
-        <Fact icon="calendar-outline" onHero>
-          {capitalize(format.day(date, 'long'))}
-        </Fact>
-        <Fact icon="time-outline" onHero>
-          {time}
-        </Fact>
-        <Fact icon="location-outline" onHero>
-          {place}
-        </Fact>
-      </HeroCard>
-      <Text selectable>{description}</Text>
-    </Stack>
-  );
+  const { date, time } = wallClock(event.start);
+  return <Happening {...event} day={capitalize(format.day(date, 'long'))} time={time} />;
 }

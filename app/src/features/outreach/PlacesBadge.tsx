@@ -1,8 +1,7 @@
-import type { OutreachActivity } from '@university-staff/core/outreach';
+import { hasEnded, type OutreachActivity } from '@university-staff/core/outreach';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/platform/clock';
 import { Badge } from '@/ui';
-import { hasEnded } from './activities';
 
 export function PlacesBadge({ activity }: { activity: OutreachActivity }) {
   const { t } = useTranslation();

@@ -1,9 +1,7 @@
-import type { OutreachActivity } from '@university-staff/core/outreach';
+import { hasEnded, type OutreachActivity } from '@university-staff/core/outreach';
 
 export const SEGMENTS = ['mine', 'available'] as const;
 export type Segment = (typeof SEGMENTS)[number];
-
-export const hasEnded = ({ end }: OutreachActivity, now: number) => Date.parse(end) < now;
 
 /** What is still to come, soonest first. One's own past activities follow, latest first. */
 export function activitiesIn(segment: Segment, activities: OutreachActivity[], now: number) {

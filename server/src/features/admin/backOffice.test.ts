@@ -131,6 +131,8 @@ describe('outreach', async () => {
     ok(await editor.put(`/admin/outreach/${activity.id}`, { ...activity, ...past, capacity: 0 }));
     expect(await seenBy(teacher, activity)).toMatchObject({ joined: true, placesLeft: 0 });
     expect(await seenBy(stranger, activity)).toBeUndefined();
+    expect(refusal(await join(stranger, await add('outreach', past)))).toBe('410 activity_ended');
+    expect(ok(await join(teacher, activity)).joined).toBe(true);
   });
 });
 

@@ -1,5 +1,5 @@
-import { DAY } from '@university-staff/core/calendar';
-import { outreachResource, outreachRoutes } from '@university-staff/core/outreach';
+import { DAY, toInstant } from '@university-staff/core/calendar';
+import { hasEnded, outreachResource, outreachRoutes } from '@university-staff/core/outreach';
 import type { OutreachActivity } from '../../generated/prisma/client';
 import type { Feature } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -45,13 +45,15 @@ export const outreach: Feature = ({ db: { prisma, sql }, clock }) => {
       }),
 
       handle(outreachRoutes.join, async ({ params: { id }, staff }) => {
+        const now = clock.now();
         await sql(
           `UPDATE outreach_activities SET participant_ids = array_append(participant_ids, $2)
-           WHERE id = $1 AND $2 <> ALL (participant_ids) AND cardinality(participant_ids) < capacity`,
-          [id, staff.id],
+           WHERE id = $1 AND $2 <> ALL (participant_ids) AND cardinality(participant_ids) < capacity
+             AND ends_at >= $3`,
+          [id, staff.id, toInstant(now)],
         );
         const activity = await read(id, staff.id);
-        if (!activity.joined) throw new Refusal('full');
+        if (!activity.joined) throw new Refusal(hasEnded(activity, now) ? 'activity_ended' : 'full');
         return activity;
       }),
 
