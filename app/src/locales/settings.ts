@@ -3,8 +3,6 @@ import { wording } from './wording';
 export const settings = wording(
   {
     username: 'Username',
-    staffNumber: 'Staff number',
-    unit: 'Unit',
     language: 'Language',
     deviceLanguage: 'Same as device',
     version: 'Version {{version}}',
@@ -19,8 +17,6 @@ export const settings = wording(
   },
   {
     username: 'Usuario',
-    staffNumber: 'N.º de ficha',
-    unit: 'Unidad',
     language: 'Idioma',
     deviceLanguage: 'Automático',
     version: 'Versión {{version}}',

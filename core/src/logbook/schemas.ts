@@ -13,9 +13,6 @@ export const LogbookInput = z.object({
 });
 export type LogbookInput = z.infer<typeof LogbookInput>;
 
-export const SyncState = z.enum(['pending', 'synced', 'failed']);
-export type SyncState = z.infer<typeof SyncState>;
-
 export const LogbookEntry = z
   .object({
     id: Id,
@@ -25,7 +22,7 @@ export const LogbookEntry = z
     topic: z.string(),
     activities: z.string(),
     note: z.string().nullable(),
-    syncState: SyncState,
+    syncState: z.enum(['pending', 'synced', 'failed']),
     portalRef: z.string().nullable(),
     syncError: z.string().nullable().describe("The portal's reason for rejecting a `failed` entry"),
     firstSyncedAt: Instant.nullable(),

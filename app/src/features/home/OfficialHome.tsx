@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Holder } from '@/features/idCard';
 import { NewsCard, useNews, useUnread } from '@/features/news';
 import { useStaff } from '@/platform/session';
-import { Button, Empty, HeroCard, QueryView, SectionTitle, Stack, Text } from '@/ui';
+import { Button, Empty, HeroCard, QueryView, SectionTitle } from '@/ui';
 import { QuickAccess } from './QuickAccess';
 
 const LATEST_NEWS = 3;
@@ -16,17 +17,7 @@ export function OfficialHome() {
   return (
     <>
       <HeroCard>
-        <Stack gap="xs">
-          <Text variant="label" color="accent">
-            {t(`common.role.${staff.role}`)}
-          </Text>
-          <Text variant="heading" color="onHero">
-            {staff.name}
-          </Text>
-          <Text variant="meta" color="heroMuted">
-            {staff.unit}
-          </Text>
-        </Stack>
+        <Holder staff={staff} />
         <Button
           variant="light"
           icon="qr-code-outline"

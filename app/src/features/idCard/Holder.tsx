@@ -4,13 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/platform/connection';
-import { useFormat } from '@/platform/format';
-import { Avatar, type ColorName, Row, Stack, Text } from '@/ui';
+import { Avatar, Row, Stack, Text } from '@/ui';
 import { useCardSizes } from './useCardSizes';
 
-export function Holder({ staff, isValid }: { staff: Staff; isValid: boolean }) {
+/** Who a member of staff is, for the top of a black card. */
+export function Holder({ staff }: { staff: Staff }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const online = useOnline();
   const sizes = useCardSizes();
   return (
@@ -29,14 +28,6 @@ export function Holder({ staff, isValid }: { staff: Staff; isValid: boolean }) {
             {staff.unit}
           </Text>
         </Stack>
-      </Row>
-      <Row spread wrap>
-        <Field label={t('idCard.staffNumber')} value={staff.staffNumber} color="onHero" />
-        <Field
-          label={t('idCard.validUntil')}
-          value={format.day(staff.cardValidUntil, 'full')}
-          color={isValid ? 'onHero' : 'heroWarning'}
-        />
       </Row>
     </>
   );
@@ -58,18 +49,5 @@ function Photo({ staff: { name, photoUrl }, size }: { staff: Staff; size: number
         />
       ) : null}
     </View>
-  );
-}
-
-function Field({ label, value, color }: { label: string; value: string; color: ColorName }) {
-  return (
-    <Stack>
-      <Text variant="label" color="heroMuted">
-        {label}
-      </Text>
-      <Text variant="row" color={color}>
-        {value}
-      </Text>
-    </Stack>
   );
 }

@@ -9,7 +9,8 @@ import { useSession, useStaff } from '@/platform/session';
 import { dotted } from '@/platform/text';
 import { useUniversity } from '@/platform/university';
 import { useRefreshOnReturn } from '@/platform/useRefreshOnReturn';
-import { HeroCard, Notice, Screen, space, TabHeader, Text } from '@/ui';
+import { HeroCard, Notice, Row, Screen, space, TabHeader, Text } from '@/ui';
+import { CardField } from './CardField';
 import { Holder } from './Holder';
 import { useProfile } from './queries';
 import { RotatingCode } from './RotatingCode';
@@ -39,7 +40,15 @@ export function IdCardScreen() {
       onRefresh={profile.refetch}
     >
       <HeroCard>
-        <Holder staff={staff} isValid={isValid} />
+        <Holder staff={staff} />
+        <Row spread wrap>
+          <CardField label={t('idCard.staffNumber')} value={staff.staffNumber} />
+          <CardField
+            label={t('idCard.validUntil')}
+            value={format.day(staff.cardValidUntil, 'full')}
+            color={isValid ? 'onHero' : 'heroWarning'}
+          />
+        </Row>
         {!online && (
           <Text variant={sizes.largeText} color="heroMuted" centered style={styles.watermark}>
             {dotted(t('common.offline'), cacheTime)}
