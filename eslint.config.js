@@ -2,11 +2,14 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+const NO_TEST_SUPPORT = { group: ['**/testing', '**/testing/**'], message: 'Only tests use this.' };
+const ASSEMBLIES = ['**/server', '**/demo/**', '**/production/**', '**/commands/**'];
+
 /** Imports point one way: each layer names what it may not reach. */
 const forbidImports = (files, group, message) => ({
   files,
   ignores: ['**/*.test.*', '**/testing/**'],
-  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }, NO_TEST_SUPPORT] }] },
 });
 
 export default defineConfig(
@@ -61,13 +64,28 @@ export default defineConfig(
   ),
   forbidImports(
     ['server/src/{platform,outside}/**'],
-    ['**/features', '**/features/**', '**/demo/**'],
+    ['**/features', '**/features/**', ...ASSEMBLIES],
     'Features use this layer, not the reverse.',
   ),
   forbidImports(
     ['server/src/features/**'],
+    ASSEMBLIES,
+    'The demo and production put features together, not the reverse.',
+  ),
+  forbidImports(
+    ['server/src/{production/**,server.ts}'],
     ['**/demo/**', '**/commands/**'],
-    'Only the demo command uses the demo.',
+    'Production loads none of the demo.',
+  ),
+  forbidImports(
+    ['server/src/demo/**'],
+    ['**/production/**', '**/commands/**'],
+    "The demo never reads production's settings.",
+  ),
+  forbidImports(
+    ['{app,console}/src/**'],
+    ['**/server/**', '@university-staff/server', '**/core/src/**'],
+    'Clients know the server only by the contract in core.',
   ),
   forbidImports(
     ['app/src/{platform,ui}/**'],
