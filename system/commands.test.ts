@@ -1,8 +1,8 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { outputOf, runProcess, scratchFolder, startProcess } from '../server/src/testing/processes';
-import { CHECKOUT, whenServing } from '../server/src/testing/program';
+import { CHECKOUT, runProgram, whenServing } from '../server/src/testing/program';
 
 const { path: cwd, remove } = scratchFolder('caller');
 afterAll(remove);
@@ -23,6 +23,17 @@ test("npm run cli ends with the command's status", async () => {
   expect(await runProcess('npm', ['--prefix', CHECKOUT, 'run', 'cli', '--', 'unheard-of'], { cwd })).toEqual({
     code: 1,
     output: expect.stringContaining("unknown command 'unheard-of'"),
+  });
+});
+
+test("the program tells the package's version, and names a .env that it cannot read", async () => {
+  const { version } = JSON.parse(readFileSync(join(CHECKOUT, 'package.json'), 'utf8'));
+  expect(await runProgram(['--version'])).toEqual({ code: 0, output: `${version}\n` });
+  // Root can read any file, but not a folder.
+  mkdirSync(join(cwd, 'settings/.env'), { recursive: true });
+  expect(await runProgram(['serve'], { cwd: join(cwd, 'settings') })).toEqual({
+    code: 1,
+    output: expect.stringMatching(/^Cannot read .*settings.\.env: .*\n$/),
   });
 });
 

@@ -133,9 +133,15 @@ test('it refuses to start in plain words', async () => {
   expect(await start({ TOKEN_SECRET: 'short', LDAP_URL: '' })).toEqual(
     refused(/^Correct .*\n {2}TOKEN_SECRET is weak.*\n {2}LDAP_URL is missing\n$/),
   );
-  expect(await start({ DATABASE_URL: `${deployment.settings.DATABASE_URL}2` })).toEqual(
-    refused(/^Cannot use the database at DATABASE_URL: database "staff2" does not exist\n$/),
-  );
+  for (const [suffix, cause] of [
+    ['2', 'database "staff2" does not exist'],
+    ['?sslmode=verify-full', 'The server does not support SSL connections'],
+    ['?sslrootcert=/missing.pem', "ENOENT: .*'/missing.pem'"],
+  ]) {
+    expect(await start({ DATABASE_URL: deployment.settings.DATABASE_URL + suffix })).toEqual(
+      refused(new RegExp(`^Cannot use the database: ${cause}\n$`)),
+    );
+  }
   expect(await start({ PORT: String(first.port) })).toEqual(refused(/^Cannot listen on .*\n$/));
   expect(
     await runProgram(['demo', '--port', '0', '--database-url', deployment.settings.DATABASE_URL]),

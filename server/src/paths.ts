@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
 export const paths = {
+  manifest: fromRoot('package.json'),
   migrations: fromRoot('server/migrations'),
   demoPage: fromRoot('server/demo-page'),
   fonts: fromRoot('app/assets/fonts'),

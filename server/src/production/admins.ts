@@ -1,6 +1,6 @@
 import { AdminRole } from '@university-staff/core/admin';
 import { Credentials } from '@university-staff/core/auth';
-import { saveAdmin } from '../features/admin/accounts';
+import { saveAdmin } from '../features/admin';
 import type { Database } from '../platform/database/types';
 import { SetupError } from '../platform/errors';
 import { withProductionDatabase } from './database';

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { z } from 'zod';
 import { SetupError } from '../platform/errors';
 
@@ -6,7 +7,12 @@ export type Environment = Record<string, string | undefined>;
 
 /** The process's environment, over the `.env` file of the current folder. */
 export function loadEnvironment(): Environment {
-  if (existsSync('.env')) process.loadEnvFile('.env');
+  try {
+    if (existsSync('.env')) process.loadEnvFile('.env');
+  } catch {
+    // Node reports every cause as a missing file.
+    throw new SetupError(`Cannot read ${resolve('.env')}: it must be a file that this user may read.`);
+  }
   return process.env;
 }
 

@@ -3,13 +3,13 @@ import { createLdapDirectory } from '../outside/ldap';
 import { createPortal } from '../outside/portal';
 import { createPush } from '../outside/push';
 import { realClock } from '../platform/clock';
+import { openPostgres } from '../platform/database/postgres';
 import { listen } from '../platform/http/listen';
 import { pages } from '../platform/http/pages';
 import { createLog } from '../platform/log';
 import { stopOnSignal } from '../platform/shutdown';
 import { createService } from '../server';
 import { readConfiguration } from './configuration';
-import { openProductionDatabase } from './database';
 import { loadEnvironment } from './environment';
 import { logRequests } from './requestLog';
 
@@ -18,7 +18,7 @@ export async function serve({ apiOnly }: { apiOnly?: boolean }) {
   const log = createLog(configuration.logLevel);
   const service = createService({
     settings,
-    db: await openProductionDatabase(configuration.databaseUrl, log),
+    db: await openPostgres(configuration.databaseUrl, 'production', log),
     clock: realClock,
     log,
     directory: createLdapDirectory(ldap, log),

@@ -2,7 +2,7 @@ import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { PrismaClient } from '../../generated/prisma/client';
-import { Refusal } from '../errors';
+import { Refusal, SetupError } from '../errors';
 import { migrate, requireMode } from './migrate';
 import { parsers } from './parsers';
 import { URGENT_CONNECTIONS, type Database, type DatabaseMode, type Prepared, type Sql } from './types';
@@ -63,6 +63,23 @@ function createPool(url: string, max: number, log: Logger) {
   return pool;
 }
 
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+/** What the operator can cure, which is all that stops the first connection, is told without a stack trace. */
+async function connectAndMigrate(pool: pg.Pool) {
+  let isConnected = false;
+  try {
+    await withClient(pool, (client) => {
+      isConnected = true;
+      return migrate(client);
+    });
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    const isCurable = !isConnected || code === INSUFFICIENT_PRIVILEGE;
+    throw isCurable ? new SetupError(`Cannot use the database: ${message || code}`) : error;
+  }
+}
+
 export async function openPostgres(url: string, mode: DatabaseMode, log: Logger): Promise<Database> {
   const pool = createPool(url, CONNECTIONS - URGENT_CONNECTIONS, log);
   const urgentPool = createPool(url, URGENT_CONNECTIONS, log);
@@ -89,7 +106,7 @@ export async function openPostgres(url: string, mode: DatabaseMode, log: Logger)
       await Promise.all([pool.end(), urgentPool.end()]);
     },
   };
-  await withClient(pool, migrate);
+  await connectAndMigrate(pool);
   await requireMode(db, mode);
   return db;
 }
