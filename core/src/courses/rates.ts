@@ -10,15 +10,6 @@ export const isAtRisk = (rate: number | null, minimum: number) => rate !== null 
 
 export const countsTowardsRate = (block: Pick<Block, 'state'>) => block.state === 'closed';
 
-export function courseRate(blocks: readonly Pick<Block, 'state' | 'counts'>[]) {
-  const total = { present: 0, absent: 0 };
-  for (const { counts } of blocks.filter(countsTowardsRate)) {
-    total.present += counts.present;
-    total.absent += counts.absent;
-  }
-  return rateOf(total);
-}
-
 /** A student at risk is rounded down, so that 74.6% never reads as the 75% that they are below. */
 export const wholePercent = (rate: number, atRisk = false) =>
   atRisk ? Math.floor(Number((rate * 100).toFixed(6))) : Math.round(rate * 100);

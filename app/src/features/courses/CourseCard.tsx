@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Block } from '@university-staff/core/attendance';
-import { courseRate } from '@university-staff/core/courses';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNow } from '@/platform/clock';
@@ -8,6 +7,7 @@ import { useFormat } from '@/platform/format';
 import { dotted } from '@/platform/text';
 import { Badge, Card, colors, ProgressBar, radius, Row, space, Stack, surface, Text, Touchable } from '@/ui';
 import type { Course } from './course';
+import { useCourseAttendance } from './queries';
 import { IncompleteBlocks } from './IncompleteBlocks';
 import { hasStarted, incompleteOf, upcomingOf } from './schedule';
 import { useRelativeDay } from './useRelativeDay';
@@ -38,20 +38,20 @@ export function CourseCard({ course, blocks }: { course: Course; blocks: Block[]
             <Text variant="meta">{t('common.students', { count: studentIds.length })}</Text>
           </Row>
         ))}
-        {blocks && <Progress blocks={blocks} />}
+        {blocks && <Progress courseId={course.id} blocks={blocks} />}
       </Touchable>
       {blocks && <IncompleteBlocks look="mark" blocks={incompleteOf(blocks, [course])} />}
     </Card>
   );
 }
 
-function Progress({ blocks }: { blocks: Block[] }) {
+function Progress({ courseId, blocks }: { courseId: string; blocks: Block[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const relativeDay = useRelativeDay();
   const now = useNow();
   const upcoming = upcomingOf(blocks, now);
-  const rate = courseRate(blocks);
+  const rate = useCourseAttendance(courseId).data?.rate;
   const when = (block: Block) =>
     hasStarted(block, now)
       ? t('courses.now')
@@ -63,7 +63,8 @@ function Progress({ blocks }: { blocks: Block[] }) {
           {upcoming ? dotted(when(upcoming), upcoming.room) : t('courses.noMoreClasses')}
         </Text>
         <Text variant="metaStrong">
-          {rate === null ? t('courses.noRate') : t('courses.rate', { percent: format.percent(rate) })}
+          {rate !== undefined &&
+            (rate === null ? t('courses.noRate') : t('courses.rate', { percent: format.percent(rate) }))}
         </Text>
       </Row>
       <ProgressBar value={rate ?? 0} />

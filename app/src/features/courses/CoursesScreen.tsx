@@ -6,7 +6,7 @@ import { dotted } from '@/platform/text';
 import { useRefreshOnReturn } from '@/platform/useRefreshOnReturn';
 import { Chips, Empty, Notice, QueryView, Screen, TabHeader } from '@/ui';
 import { CourseCard } from './CourseCard';
-import { useBlocks, useCourses, useTerms } from './queries';
+import { refreshTeaching, useBlocks, useCourses, useTerms } from './queries';
 import { blocksOf } from './schedule';
 
 /** No term has an empty id. */
@@ -38,7 +38,7 @@ export function CoursesScreen() {
   return (
     <Screen
       header={<TabHeader title={t('common.screens.Courses')} subtitle={subtitle} />}
-      onRefresh={() => Promise.all([courses.refetch(), blocks.refetch()])}
+      onRefresh={() => Promise.all([courses.refetch(), refreshTeaching()])}
     >
       {terms.length > 1 && (
         <Chips label={t('courses.term')} options={terms} value={term} onChange={setTerm} />

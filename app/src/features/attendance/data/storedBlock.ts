@@ -43,7 +43,9 @@ export function storedBlock(id: string): KnownBlock | null {
   );
   const students = course && queryClient.getQueryData(rosterQuery(course.id).queryKey);
   if (!block || !students) return null;
-  const report = queryClient.getQueryData(reportQuery(course.id).queryKey);
+  // A block from before its sections parted has marks that the course's report leaves out.
+  const isWhollyOwn = block.sectionIds.every((sectionId) => findCourse([course], sectionId));
+  const report = isWhollyOwn ? queryClient.getQueryData(reportQuery(course.id).queryKey) : undefined;
 
   // Every tap reads the block again, and must find the same roster.
   const sources = [block, students, report];
