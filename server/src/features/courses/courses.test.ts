@@ -87,7 +87,6 @@ test('the register keeps accents and leading zeros, and a name stays text', asyn
   const csv = await u.teacher.get(`/sections/${u.id('A')}/attendance.csv`);
   expect([...csv.bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   expect(csv.headers.get('content-disposition')).toMatch(/^attachment; filename="?asistencia_A-1_.*\.csv"?$/);
-  expect(csv.text).toContain('\r\n"0012345";');
   expect(parse(csv.bytes, { bom: true, delimiter: ';' }).map((row) => row.slice(0, 10))).toEqual([
     [
       'ID',
@@ -102,7 +101,7 @@ test('the register keeps accents and leading zeros, and a name stays text', asyn
       '2027-03-15 B1',
     ],
     ["'-7", "'=1+1, Eva", 'A-1', 'Sí', '0', '1', '0', '0', 'A', ''],
-    ['0012345', 'Ñúñez; "Peña", José', 'A-1', 'Sí', '1', '0', '0', '100', 'P', ''],
+    ['0012345\t', 'Ñúñez; "Peña", José', 'A-1', 'Sí', '1', '0', '0', '100', 'P', ''],
   ]);
 
   const sheet = await readSheet(

@@ -78,5 +78,5 @@ test("the register tells apart two sections' blocks of one period", async () => 
   await u.enter();
   ok(await u.reimport({ A: { ...apart.A, merge: 'm' }, B: { ...apart.B, merge: 'm' } }));
   const { text } = await u.teacher.get(`/sections/${u.id('A')}/attendance.csv`);
-  expect(text.split('";"').slice(8, 11)).toEqual(['2027-03-08 B1 A-1', '2027-03-08 B1 B-1', '2027-03-15 B1']);
+  expect(text.split(';').slice(8, 11)).toEqual(['2027-03-08 B1 A-1', '2027-03-08 B1 B-1', '2027-03-15 B1']);
 });

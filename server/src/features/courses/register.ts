@@ -33,10 +33,12 @@ const WORDS = {
   },
 };
 
+export type Cell = string | number | null;
+
 export interface Register {
   fileName: string;
   header: string[];
-  rows: (string | number | null)[][];
+  rows: Cell[][];
 }
 
 /** A row for each student and a column for each block. A heading names any state that keeps it out of the totals. */

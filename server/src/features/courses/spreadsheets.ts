@@ -1,17 +1,24 @@
 import { stringify } from 'csv-stringify/sync';
 import writeExcelFile from 'write-excel-file/node';
 import type { Content } from '../../platform/http/endpoint';
-import type { Register } from './register';
+import type { Cell, Register } from './register';
 
-/** With semicolons, the list separator of a Chilean Excel. Quotes tell text, such as an id, from numbers. */
+// Excel reads these as numbers, dropping leading zeros and rounding past eleven digits.
+const MANGLED_AS_NUMBER = /^(0\d+|\d{12,}|\d+e\d+)$/i;
+
+/** Excel keeps a cell with a tab in it as text, and `="…"` would be a formula. Other readers must trim the cell. */
+const keepAsText = (cell: Cell) =>
+  typeof cell === 'string' && MANGLED_AS_NUMBER.test(cell) ? `${cell}\t` : cell;
+
+/** With semicolons, the list separator of a Chilean Excel. */
 export const toCsv = ({ fileName, header, rows }: Register): Content => ({
   fileName: `${fileName}.csv`,
-  content: stringify([header, ...rows], {
+  content: stringify([header, ...rows.map((row) => row.map(keepAsText))], {
     bom: true,
     delimiter: ';',
     record_delimiter: 'windows',
     escape_formulas: true,
-    quoted_string: true,
+    quoted_match: /[\t\r\n,]/,
   }),
 });
 
