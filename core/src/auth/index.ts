@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import { Day, Id, requiredText, route } from '../contract';
 
-const StaffRole = z.enum(['academic', 'official']);
-export type StaffRole = z.infer<typeof StaffRole>;
-
 export const Staff = z
   .object({
     id: Id,
@@ -11,7 +8,7 @@ export const Staff = z
     name: z.string(),
     staffNumber: z.string(),
     unit: z.string(),
-    role: StaffRole,
+    role: z.enum(['academic', 'official']),
     photoUrl: z.string().describe('Empty when there is no photo'),
     cardValidUntil: Day,
   })

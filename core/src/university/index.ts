@@ -4,7 +4,6 @@ import { Day, Instant, route, Time } from '../contract';
 export const BlockNo = z.int().min(1).max(9);
 
 const BlockTime = z.object({ blockNo: BlockNo, start: Time, end: Time }).meta({ id: 'BlockTime' });
-export type BlockTime = z.infer<typeof BlockTime>;
 
 export const University = z
   .object({
@@ -19,7 +18,6 @@ export const University = z
 export type University = z.infer<typeof University>;
 
 const Holiday = z.object({ date: Day, localName: z.string() }).meta({ id: 'Holiday' });
-export type Holiday = z.infer<typeof Holiday>;
 
 export const universityRoutes = {
   health: route({
