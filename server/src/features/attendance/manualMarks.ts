@@ -34,14 +34,16 @@ function idOf({ id, studentId, status, markedAt }: MarkChange, authorId: string)
 }
 
 /** With the student, so that a client that gives a whole batch one id loses none of it. */
-const keyOf = (changeId: string, studentId: string) => `${changeId} ${studentId}`;
+const keyOf = ({ id, studentId }: Pick<Change, 'id' | 'studentId'>) => `${id} ${studentId}`;
 
-async function readSeenChanges(sql: Sql, block: StoredBlock, changes: readonly Change[]) {
+/** Leaves out changes that the block's history holds, or that came earlier in the same request. */
+async function withoutRepeats(sql: Sql, block: StoredBlock, changes: readonly Change[]) {
   const rows = await sql<{ id: string; studentId: string }>(
     'SELECT change_id AS id, student_id AS "studentId" FROM mark_changes WHERE block_id = $1 AND change_id = ANY($2)',
     [block.id, changes.map(({ id }) => id)],
   );
-  return new Set(rows.map(({ id, studentId }) => keyOf(id, studentId)));
+  const seen = new Set(rows.map(keyOf));
+  return changes.filter((change) => !seen.has(keyOf(change)) && seen.add(keyOf(change)));
 }
 
 async function readEnrolled(sql: Sql, block: StoredBlock, studentIds: readonly string[]) {
@@ -55,7 +57,32 @@ async function readEnrolled(sql: Sql, block: StoredBlock, studentIds: readonly s
   );
 }
 
-/** Applies a teacher's changes to a locked block, in the order given. */
+/** Applies changes to `marks` in the order given, and tells which marks changed and what the history gains. */
+function applyInOrder(marks: Map<string, StoredMark>, changes: readonly Change[], isClosed: boolean) {
+  const changed = new Map<string, StoredMark>();
+  const log: LoggedChange[] = [];
+  for (const change of changes) {
+    const { id: changeId, studentId, status, markedAt } = change;
+    const before = marks.get(studentId);
+    log.push({
+      studentId,
+      status,
+      markedAt,
+      automatic: false,
+      changeId,
+      skipped: !isApplicable(before, change),
+    });
+    const record = applyChange(before, change, isClosed);
+    if (!record || record === before) continue;
+    const after = { ...record, studentId, sharedDevice: before?.sharedDevice ?? false };
+    marks.set(studentId, after);
+    changed.set(studentId, after);
+    if (after.automatic) log.push(automaticChange(after, markedAt));
+  }
+  return { changed: [...changed.values()], log };
+}
+
+/** Saves a teacher's changes to a locked block. */
 export async function saveMarks(
   sql: Sql,
   block: StoredBlock,
@@ -71,44 +98,19 @@ export async function saveMarks(
   }));
   const studentIds = [...new Set(changes.map(({ studentId }) => studentId))];
   const marks = await readMarks(sql, block.id, studentIds);
-  const accepted = await readEnrolled(sql, block, studentIds);
-  const seen = await readSeenChanges(sql, block, changes);
-  for (const { studentId, status } of marks.values()) if (status) accepted.add(studentId);
-
-  const changed = new Map<string, StoredMark>();
-  const log: LoggedChange[] = [];
-  const strangers = new Set<string>();
-  for (const change of changes) {
-    const { id, studentId, status, markedAt } = change;
-    if (seen.has(keyOf(id, studentId))) continue;
-    if (!accepted.has(studentId)) {
-      strangers.add(studentId);
-      continue;
-    }
-    seen.add(keyOf(id, studentId));
-    const before = marks.get(studentId);
-    log.push({
-      studentId,
-      status,
-      markedAt,
-      automatic: false,
-      changeId: id,
-      skipped: !isApplicable(before, change),
-    });
-    const record = applyChange(before, change, block.state === 'closed');
-    if (!record || record === before) continue;
-    const after = { ...record, studentId, sharedDevice: before?.sharedDevice ?? false };
-    marks.set(studentId, after);
-    changed.set(studentId, after);
-    if (after.automatic) log.push(automaticChange(after, markedAt));
-  }
+  const enrolled = await readEnrolled(sql, block, studentIds);
+  const isAccepted = ({ studentId }: Change) =>
+    enrolled.has(studentId) || Boolean(marks.get(studentId)?.status);
+  const fresh = await withoutRepeats(sql, block, changes);
+  const strangers = new Set(fresh.filter((change) => !isAccepted(change)).map(({ studentId }) => studentId));
+  const { changed, log } = applyInOrder(marks, fresh.filter(isAccepted), block.state === 'closed');
 
   let revised = block;
   if (log.length > 0) {
     const opens = blockStateAt(block, now) === 'scheduled';
     revised = await reviseBlock(sql, block, opens ? { state: 'open' } : {}, now);
-    await writeMarks(sql, revised, { authorId, marks: [...changed.values()], log });
-    const checkedIn = studentIds.filter((studentId) => changed.get(studentId)?.source === 'code');
+    await writeMarks(sql, revised, { authorId, marks: changed, log });
+    const checkedIn = changed.filter(({ source }) => source === 'code').map(({ studentId }) => studentId);
     if (checkedIn.length > 0) await logStandingCheckIns(sql, block.id, checkedIn);
   }
   return {
