@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -5,11 +6,20 @@ import typescript from 'typescript-eslint';
 const NO_TEST_SUPPORT = { group: ['**/testing', '**/testing/**'], message: 'Only tests use this.' };
 const ASSEMBLIES = ['**/server', '**/demo/**', '**/production/**', '**/commands/**'];
 
+// The files of `admin` are also the parts from which other features build their back-office routes.
+const CLOSED_FEATURES = readdirSync(new URL('server/src/features', import.meta.url)).filter(
+  (name) => !name.includes('.') && name !== 'admin',
+);
+const ONLY_BY_INDEX = {
+  regex: `^(\\.\\./)+(${CLOSED_FEATURES.join('|')})/`,
+  message: 'Import another feature by its index.',
+};
+
 /** Imports point one way: each layer names what it may not reach. */
-const forbidImports = (files, group, message) => ({
+const forbidImports = (files, group, message, ...more) => ({
   files,
   ignores: ['**/*.test.*', '**/testing/**'],
-  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }, NO_TEST_SUPPORT] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }, NO_TEST_SUPPORT, ...more] }] },
 });
 
 export default defineConfig(
@@ -71,6 +81,7 @@ export default defineConfig(
     ['server/src/features/**'],
     ASSEMBLIES,
     'The demo and production put features together, not the reverse.',
+    ONLY_BY_INDEX,
   ),
   forbidImports(
     ['server/src/{production/**,server.ts}'],
