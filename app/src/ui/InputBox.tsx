@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  // On a phone it grows with its text, and must still fit above the keyboard.
+  multiline: { minHeight: 120, maxHeight: 160, textAlignVertical: 'top' },
 });

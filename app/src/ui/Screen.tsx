@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from './theme';
 import { useBottomInset } from './useBottomInset';
+import { useFocusedFieldInView } from './useFocusedFieldInView';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props {
@@ -19,12 +20,14 @@ export function Screen({ header, children, footer, scroll = true, onRefresh }: P
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const pull = usePullToRefresh(onRefresh);
+  const focusedFieldInView = useFocusedFieldInView();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View role="main" style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
         {header}
         {scroll ? (
           <ScrollView
+            {...focusedFieldInView}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.scrolled]}
