@@ -8,6 +8,7 @@ import { Navigation } from '@/navigation/Navigation';
 import { DataProvider } from '@/platform/DataProvider';
 import { i18n } from '@/platform/i18n';
 import { colors, size, useAppFonts } from '@/ui';
+import { AppBoundary } from './AppBoundary';
 import { queueSenders, useFetchAhead } from './offline';
 
 // The splash stays until the first screen is ready.
@@ -30,7 +31,9 @@ function Frame() {
     <GestureHandlerRootView style={styles.window}>
       <StatusBar style="dark" />
       <View style={styles.column}>
-        <SafeAreaProvider>{fontsReady && <Navigation />}</SafeAreaProvider>
+        <SafeAreaProvider>
+          <AppBoundary>{fontsReady && <Navigation />}</AppBoundary>
+        </SafeAreaProvider>
       </View>
     </GestureHandlerRootView>
   );
