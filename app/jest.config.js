@@ -4,6 +4,11 @@ function project(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [untransformed, ...otherIgnored] = preset.transformIgnorePatterns;
   const [transformer, { caller }] = preset.transform[SCRIPTS];
+  // Compiled as a phone build is, React Compiler included.
+  const babel = (options) => [
+    transformer,
+    { presets: [['babel-preset-expo', options]], caller: { ...caller, supportsReactCompiler: true } },
+  ];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -16,12 +21,10 @@ function project(platform, testMatch) {
       // Its React Native build needs XMLHttpRequest, which Node lacks.
       '^axios$': require.resolve('axios/dist/node/axios.cjs'),
     },
-    // Compiled as a phone build is, React Compiler included.
     transform: {
-      [SCRIPTS]: [
-        transformer,
-        { presets: ['babel-preset-expo'], caller: { ...caller, supportsReactCompiler: true } },
-      ],
+      // No worklet runs here, and compiling Reanimated's own is slow.
+      '/react-native-reanimated/.+\\.[jt]sx?$': babel({ worklets: false, reanimated: false }),
+      [SCRIPTS]: babel({}),
     },
     transformIgnorePatterns: [
       untransformed.replace('(?!(', '(?!(@noble|@shopify/flash-list|'),

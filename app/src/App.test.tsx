@@ -1,32 +1,19 @@
 // The browser tests cannot load the phone's own files, nor catch text that stands outside a Text.
-import {
-  control,
-  launch,
-  press,
-  pressAndroidBack,
-  pressText,
-  see,
-  setAppState,
-  setKeyboard,
-  setUpApp,
-  type,
-} from './testing/app';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { control, launch, press, pressText, see, setAppState, setUpApp, type } from './testing/app';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { create } from 'axios';
+import { setStringAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
 import { openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
-import { AccessibilityInfo, Keyboard, Modal, Platform, StyleSheet } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import Toast from 'react-native-simple-toast';
-import { device, INSETS } from './testing/device';
+import { screenCases } from './testing/cases/screen';
+import { systemCases } from './testing/cases/system';
+import { device } from './testing/device';
 
 const demo = setUpApp();
-
-async function todaysBlock(blockNo) {
-  const blocks = await demo.teacher.get('/me/blocks?from=2027-04-14&to=2027-04-14');
-  return demo.teacher.get(`/blocks/${blocks.find((block) => block.blockNo === blockNo).id}`);
-}
 
 async function openCourse() {
   await launch('teacher');
@@ -53,7 +40,7 @@ describe('a teacher', () => {
     expect(await see('This week')).toBeVisible();
   });
 
-  test('shares the register as a file', async () => {
+  test('shares the register as a file, which goes with the session', async () => {
     await openCourse();
     await press('Export the register');
     await press('Text file (.csv)');
@@ -62,6 +49,9 @@ describe('a teacher', () => {
     expect(uri).toMatch(/\/exports\/attendance_.*2027-04-14\.csv$/);
     expect(mimeType).toBe('text/csv');
     expect(Buffer.from(await new File(uri).bytes()).toString()).toContain('Álvarez Carrasco, Francisca');
+    await launch();
+    await control('Password');
+    expect(new File(uri).exists).toBe(false);
   });
 
   test('sends an alert', async () => {
@@ -75,6 +65,19 @@ describe('a teacher', () => {
     expect(await see('Alert sent')).toBeVisible();
   });
 
+  test('cancels a class', async () => {
+    await openCourse();
+    await press('Notify students');
+    await press('Cancellation');
+    await pressText('Choose a class');
+    await pressText('Monday 26 April');
+    await type('Title', 'No class');
+    await type('Message', 'I am away.');
+    await press('Review and send');
+    await press('Send');
+    expect(await see(/^The class of .*26 Apr.* is cancelled/)).toBeVisible();
+  });
+
   test('finds the week in the timetable', async () => {
     await launch('teacher');
     await press('Timetable');
@@ -86,10 +89,12 @@ describe('a teacher', () => {
     await launch('teacher');
     await press('Start code');
     await see(/^Expires in/);
-    const { code, roster } = await todaysBlock(2);
+    const { code, roster } = await demo.todaysBlock(2);
     expect(await control(`Attendance code: ${[...code.code].join(' ')}`)).toBeVisible();
     await demo.checkIn(roster[0].studentId, code.code);
     expect(await see(roster[0].name)).toBeVisible();
+    await press('Copy code');
+    expect(setStringAsync).toHaveBeenCalledWith(code.code);
 
     setAppState('background');
     await demo.checkIn(roster[1].studentId, code.code);
@@ -104,7 +109,7 @@ describe('a teacher', () => {
   });
 
   test('takes attendance by hand, and closes the block', async () => {
-    const { id, roster } = await todaysBlock(2);
+    const { id, roster } = await demo.todaysBlock(2);
     await launch('teacher', `blocks/${id}`);
     await press('Manual');
     await press(`Justified: ${roster[2].name}`);
@@ -114,7 +119,7 @@ describe('a teacher', () => {
     await press('Close attendance');
     await press(/^Close and mark \d+ absent/);
     await waitFor(() => expect(Toast.show).toHaveBeenCalledWith('Attendance saved and closed', Toast.LONG));
-    const closed = await todaysBlock(2);
+    const closed = await demo.todaysBlock(2);
     expect(closed.state).toBe('closed');
     expect(closed.roster.slice(2, 5).map(({ mark }) => mark.status)).toEqual([
       'justified',
@@ -124,7 +129,7 @@ describe('a teacher', () => {
   });
 
   test('saves a logbook entry, emoji included', async () => {
-    const { id, sectionId } = await todaysBlock(2);
+    const { id, sectionId } = await demo.todaysBlock(2);
     await launch('teacher', `blocks/${id}`);
     await press('Add logbook entry');
     await type('Topic', 'Regla de la cadena 🧮');
@@ -137,89 +142,14 @@ describe('a teacher', () => {
     );
     await openCourse();
     await press('Logbook');
-    expect(await see('Regla de la cadena 🧮')).toBeVisible();
+    await pressText('Regla de la cadena 🧮');
+    expect(await see('Worked examples')).toBeVisible();
   });
 });
 
-describe('on a phone', () => {
-  const openBlock = async (path = '') => launch('teacher', `blocks/${(await todaysBlock(1)).id}${path}`);
-  const page = () => screen.UNSAFE_getAllByProps({ role: 'main' }).at(-1);
+describe("a phone's screen", () => screenCases(demo));
 
-  test('a screen keeps clear of the notch and the home bar, and sits right on the keyboard', async () => {
-    await openBlock('/logbook');
-    await control('Topic');
-    expect(StyleSheet.flatten(page().props.style)).toMatchObject({
-      paddingTop: INSETS.top,
-      paddingBottom: INSETS.bottom,
-    });
-    setKeyboard(true);
-    expect(StyleSheet.flatten(page().props.style).paddingBottom).toBe(0);
-    expect(await control('Save')).toBeVisible();
-  });
-
-  test('the keyboard leaves room for the students found, and goes when a sheet opens', async () => {
-    const dismiss = jest.spyOn(Keyboard, 'dismiss');
-    await openBlock();
-    await press('Manual');
-    await control('Search name or number');
-    setKeyboard(true);
-    expect(screen.queryByLabelText('Add logbook entry')).toBeNull();
-    dismiss.mockClear();
-    await press(/Show history$/);
-    await waitFor(() => expect(dismiss).toHaveBeenCalled());
-    setKeyboard(false);
-    await press('Close');
-    expect(await control('Add logbook entry')).toBeVisible();
-  });
-
-  test("the screen reader says a field's error and a refusal", async () => {
-    const spoken = () =>
-      AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
-    await launch();
-    await type('Institutional username', 'nobody');
-    await press('Sign in');
-    await waitFor(() => expect(spoken().at(-1)).toMatch(/^Password: /));
-    await type('Password', 'wrong');
-    await press('Sign in');
-    await waitFor(() => expect(spoken().at(-1)).toMatch(/username or password/i));
-  });
-
-  if (Platform.OS === 'android') {
-    test('the back button asks before it drops typed text, and closes the question', async () => {
-      await openBlock('/logbook');
-      await type('Topic', 'Half a thought');
-      pressAndroidBack();
-      fireEvent(await control('Discard'), 'requestClose');
-      expect(screen.queryByLabelText('Discard')).toBeNull();
-      expect(await control('Topic')).toHaveDisplayValue('Half a thought');
-      pressAndroidBack();
-      await press('Discard');
-      expect(await see('Hello, Camila')).toBeVisible();
-    });
-
-    test('the back button closes the drawer, then leads Home', async () => {
-      await launch('teacher', 'settings');
-      await press('More sections');
-      // The drawer is revealed by an animation, which does not run here.
-      const entry = () => screen.getByLabelText('Outreach', { includeHiddenElements: true });
-      // It reports its opening a turn later, which would undo an instant press.
-      await act(() => new Promise((turn) => setTimeout(turn)));
-      expect(entry()).toBeEnabled();
-      pressAndroidBack();
-      expect(await control('Sign out')).toBeVisible();
-      expect(entry()).toBeDisabled();
-      pressAndroidBack();
-      expect(await see('Hello, Camila')).toBeVisible();
-    });
-
-    test('the back button leads Home from a section that a link opened', async () => {
-      await launch('teacher', 'settings');
-      await control('Sign out');
-      pressAndroidBack();
-      expect(await see('Hello, Camila')).toBeVisible();
-    });
-  }
-});
+describe("a phone's system", () => systemCases(demo));
 
 describe('an official', () => {
   test('shows the ID card, whose code moves on during a while in the background', async () => {

@@ -1,5 +1,7 @@
 import './screenSetup';
-import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { AppState, DeviceEventEmitter, Linking, TurboModuleRegistry } from 'react-native';
 import { startDemo } from './demo';
 import { device, wipeDevice } from './device';
@@ -10,6 +12,7 @@ configure({ asyncUtilTimeout: 40_000 });
 const DRAWERS_WARNING = 'InteractionManager has been deprecated';
 
 const appStateListeners = new Set();
+const radio = { isOn: true, listeners: new Set() };
 
 /** Runs a file's tests on one phone and one demo server. A console error or warning fails its test. */
 export function setUpApp() {
@@ -31,11 +34,17 @@ export function setUpApp() {
       if (type === 'change') appStateListeners.add(listener);
       return { remove: () => appStateListeners.delete(listener) };
     });
+    NetInfo.addEventListener.mockImplementation((listener) => {
+      radio.listeners.add(listener);
+      listener({ isConnected: radio.isOn });
+      return () => radio.listeners.delete(listener);
+    });
     require('../../index');
   }, 600_000);
-  afterEach(() => {
-    cleanup();
+  afterEach(async () => {
+    await cleanupAsync();
     setKeyboard(false);
+    setAirplaneMode(false);
     expect(complaints.splice(0).filter((text) => !text.startsWith(DRAWERS_WARNING))).toEqual([]);
   });
   afterAll(async () => {
@@ -45,17 +54,25 @@ export function setUpApp() {
   return demo;
 }
 
-/** Starts the app, from a link if a path is given, as that member of staff or as nobody. */
-export async function launch(username, path = '') {
-  const { signIn, signOut } = require('@/platform/session');
+/** Starts the app from what is on the phone's disk, and from a link if a path is given. */
+export async function restart(path = '') {
+  const { clearQueries, saveQueries } = require('@/platform/queries/stored');
   const { App } = require('@/App');
-  cleanup();
-  signOut();
-  require('@/platform/queries/stored').clearQueries();
-  if (username) await signIn({ username, password: 'demo' });
+  await saveQueries();
+  await cleanupAsync();
+  clearQueries();
   require('@/platform/start').restoreData();
   Linking.getInitialURL.mockResolvedValue(path ? `universitystaff://app/${path}` : null);
   render(<App />);
+}
+
+/** Starts the app in a new session of that member of staff, or in none. */
+export async function launch(username, path) {
+  const { signIn, signOut } = require('@/platform/session');
+  await cleanupAsync();
+  signOut();
+  if (username) await signIn({ username, password: 'demo' });
+  await restart(path);
 }
 
 export const see = async (text) => (await screen.findAllByText(text)).at(-1);
@@ -77,3 +94,10 @@ export function setKeyboard(isOpen) {
 }
 
 export const pressAndroidBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+export function setAirplaneMode(isOn) {
+  const fail = async (config) => Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK', config));
+  require('@/platform/api/client').client.defaults.adapter = isOn ? fail : 'http';
+  radio.isOn = !isOn;
+  act(() => radio.listeners.forEach((listener) => listener({ isConnected: radio.isOn })));
+}

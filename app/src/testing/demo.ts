@@ -40,11 +40,15 @@ export async function startDemo() {
   }
   const anonymous = api(url);
   const { token } = await anonymous.post('/auth/login', { username: 'teacher', password: 'demo' });
+  const teacher = api(url, token);
   return {
     url,
     stop,
-    teacher: api(url, token),
-    moveClock: (now) => anonymous.put('/demo/clock', { now: new Date(now).toISOString() }),
+    teacher,
+    async todaysBlock(blockNo) {
+      const blocks = await teacher.get('/me/blocks?from=2027-04-14&to=2027-04-14');
+      return teacher.get(`/blocks/${blocks.find((block) => block.blockNo === blockNo).id}`);
+    },
     checkIn: (studentId, code) =>
       api(url, studentTokens(STUDENT_SECRET).sign({ sub: studentId }, 3_600_000)).post('/student/check-in', {
         code,
