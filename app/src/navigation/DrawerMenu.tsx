@@ -1,4 +1,5 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,9 +17,10 @@ const entries = [
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, right } = useSafeAreaInsets();
   const open = useDrawerStatus() === 'open';
-  const current = state.routes[state.index]?.name;
+  const route = state.routes[state.index];
+  const current = route?.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route?.name;
 
   function show(name: string) {
     if (name === 'Home') navigation.navigate('Tabs', { screen: name });
@@ -27,37 +29,46 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   }
 
   return (
-    <ScrollView
-      role="navigation"
+    <View
+      role="dialog"
+      aria-label={t('common.openDrawer')}
+      aria-modal={open}
       aria-hidden={!open}
-      contentContainerStyle={[styles.menu, { paddingTop: top, paddingBottom: bottom }]}
+      {...{ inert: !open }}
+      style={styles.drawer}
     >
-      <View style={styles.brand}>
-        <Wordmark />
-      </View>
-      {entries.map(([name, icon]) => {
-        const active = current === (name === 'Home' ? 'Tabs' : name);
-        const color = active ? 'onHero' : 'ink';
-        return (
-          <Touchable
-            key={name}
-            aria-label={t(`common.screens.${name}`)}
-            disabled={!open}
-            onPress={() => show(name)}
-            style={[styles.entry, active && styles.active]}
-          >
-            <Icon name={icon} size={22} color={color} />
-            <Text variant="strong" color={color}>
-              {t(`common.screens.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+      <ScrollView
+        role="navigation"
+        contentContainerStyle={[styles.menu, { paddingTop: top, paddingBottom: bottom, marginRight: right }]}
+      >
+        <View style={styles.brand}>
+          <Wordmark />
+        </View>
+        {entries.map(([name, icon]) => {
+          const active = current === name;
+          const color = active ? 'onHero' : 'ink';
+          return (
+            <Touchable
+              key={name}
+              aria-label={t(`common.screens.${name}`)}
+              aria-current={active ? 'page' : undefined}
+              onPress={() => show(name)}
+              style={[styles.entry, active && styles.active]}
+            >
+              <Icon name={icon} size={22} color={color} />
+              <Text variant="strong" color={color}>
+                {t(`common.screens.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  drawer: { flex: 1 },
   menu: { paddingHorizontal: space.md },
   brand: {
     paddingHorizontal: space.card,

@@ -10,6 +10,7 @@ import { SettingsScreen } from '@/features/settings';
 import { colors, size } from '@/ui';
 import { DrawerMenu } from './DrawerMenu';
 import type { DrawerParams } from './routes';
+import { sceneLayout } from './Scene';
 import { Tabs } from './Tabs';
 
 const Drawer = createDrawerNavigator<DrawerParams>();
@@ -20,6 +21,7 @@ export function MainDrawer() {
   return (
     <Drawer.Navigator
       drawerContent={(props) => <DrawerMenu {...props} />}
+      screenLayout={sceneLayout}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: name === 'Tabs' ? undefined : t(`common.screens.${name}`),

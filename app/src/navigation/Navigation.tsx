@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Constants from 'expo-constants';
 import { hide } from 'expo-splash-screen';
+import { useTranslation } from 'react-i18next';
 import { NotifyScreen } from '@/features/alerts';
 import { BlockScreen, ProjectorScreen } from '@/features/attendance';
 import { SignInScreen } from '@/features/auth';
@@ -13,6 +14,7 @@ import { ActivityScreen } from '@/features/outreach';
 import { useSession } from '@/platform/session';
 import { dotted } from '@/platform/text';
 import { colors } from '@/ui';
+import { moveFocusWith } from './keyboard';
 import { linking } from './linking';
 import { MainDrawer } from './MainDrawer';
 import type { RootParams } from './routes';
@@ -26,6 +28,7 @@ const theme = {
 
 /** A person's screens are the only ones that exist, so neither a link nor history reaches another's. */
 export function Navigation() {
+  const { t } = useTranslation();
   const staff = useSession((session) => session.staff);
   return (
     <NavigationContainer
@@ -33,8 +36,13 @@ export function Navigation() {
       linking={linking}
       documentTitle={{ formatter: (options) => dotted(options?.title, Constants.expoConfig?.name) }}
       onReady={hide}
+      onStateChange={moveFocusWith}
     >
-      <Root.Navigator screenOptions={{ headerShown: false }}>
+      <Root.Navigator
+        // Keeps a link that was opened before sign-in, and follows it afterwards.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{ headerShown: false }}
+      >
         {staff ? (
           <>
             <Root.Screen name="Main" component={MainDrawer} />
@@ -43,7 +51,7 @@ export function Navigation() {
             <Root.Screen name="Event" component={EventScreen} />
           </>
         ) : (
-          <Root.Screen name="SignIn" component={SignInScreen} />
+          <Root.Screen name="SignIn" component={SignInScreen} options={{ title: t('auth.signIn') }} />
         )}
         {staff?.role === 'academic' && (
           <>

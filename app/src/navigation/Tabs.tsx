@@ -10,6 +10,7 @@ import { TimetableScreen } from '@/features/timetable';
 import { useSession } from '@/platform/session';
 import { colors, Icon, space, typography } from '@/ui';
 import type { TabParams } from './routes';
+import { sceneLayout } from './Scene';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -33,6 +34,7 @@ export function Tabs() {
           <BottomTabBar {...props} />
         </View>
       )}
+      screenLayout={sceneLayout}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`common.screens.${name}`),

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { radius, space, type Tone, tones } from './theme';
+import { radius, space, type Tone, tones, textGrowth } from './theme';
 
 interface Props {
   label: string;
@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'neutral', icon }: Props) {
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={12} color={text} />}
-      <Text variant="badge" color={text} maxFontSizeMultiplier={1.4}>
+      <Text variant="badge" color={text} maxFontSizeMultiplier={textGrowth.limited}>
         {label}
       </Text>
     </Row>

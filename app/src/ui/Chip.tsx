@@ -30,7 +30,7 @@ export function Chip({ label, selected, onPress, icon, role = 'radio' }: Props) 
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.target, justifyContent: 'center', maxWidth: '100%' },
+  target: { minHeight: size.target, paddingVertical: space.xs, justifyContent: 'center', maxWidth: '100%' },
   chip: {
     paddingHorizontal: space.card,
     paddingVertical: space.sm,

@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/platform/format';
 import { Text } from './Text';
-import { colors, radius, size, space, surface } from './theme';
+import { colors, radius, size, space, surface, textGrowth } from './theme';
 
 /** A calendar leaf that leads a row. `date` is YYYY-MM-DD. */
 export function DateBox({ date }: { date: string }) {
   const format = useFormat();
   return (
     <View style={styles.box}>
-      <Text variant="section" maxFontSizeMultiplier={1.4}>
+      <Text variant="section" maxFontSizeMultiplier={textGrowth.limited}>
         {format.day(date, 'number')}
       </Text>
-      <Text variant="label" color="accentText" maxFontSizeMultiplier={1.4}>
+      <Text variant="label" color="accentText" maxFontSizeMultiplier={textGrowth.limited}>
         {format.day(date, 'month')}
       </Text>
     </View>

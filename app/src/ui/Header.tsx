@@ -1,11 +1,12 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { DrawerActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { space } from './theme';
+import { space, textGrowth, typography } from './theme';
 
 interface Props {
   title: string;
@@ -14,13 +15,15 @@ interface Props {
   trailing?: ReactNode;
 }
 
-/** Heads a tab or a drawer screen. */
+/** Heads a tab, or a drawer screen, which has no tab bar and so gets a way back to the tabs. */
 export function TabHeader({ title, subtitle, trailing }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
   return (
-    <Row style={styles.header}>
-      <Titles variant="title" title={title} subtitle={subtitle} />
+    <Row gap={isTab ? 'sm' : 'md'} style={styles.header}>
+      {!isTab && <BackButton />}
+      <Titles variant={isTab ? 'title' : 'heading'} title={title} subtitle={subtitle} />
       {trailing}
       <IconButton
         icon="menu-outline"
@@ -32,31 +35,40 @@ export function TabHeader({ title, subtitle, trailing }: Props) {
 }
 
 /** Heads a screen that was pushed on top of another. */
-export function DetailHeader({ title, subtitle, trailing }: Props) {
-  const { t } = useTranslation();
+export function DetailHeader(titles: Props) {
   const navigation = useNavigation();
+  const { title } = titles;
   // Names the browser's tab and its history entry.
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
     <Row gap="md" style={styles.header}>
-      <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
-      <Titles variant="heading" title={title} subtitle={subtitle} trailing={trailing} />
+      <BackButton />
+      <Titles variant="heading" {...titles} />
     </Row>
   );
+}
+
+function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // A link that waited for sign-in can leave its screen with none below it.
+  const leave = () =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.reset({ routes: [{ name: 'Main' }] });
+  return <IconButton icon="arrow-back" label={t('common.back')} onPress={leave} />;
 }
 
 /** The subtitle runs on under `trailing`, which leaves it room on a small phone. */
 function Titles({ variant, title, subtitle, trailing }: Props & { variant: 'title' | 'heading' }) {
   return (
-    <Stack grow>
+    <Stack grow style={variant === 'title' && styles.tabTitles}>
       <Row spread>
-        <Text variant={variant} role="heading" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+        <Text variant={variant} role="heading" numberOfLines={3} maxFontSizeMultiplier={textGrowth.limited}>
           {title}
         </Text>
         {trailing}
       </Row>
       {subtitle ? (
-        <Text variant="meta" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <Text variant="meta" maxFontSizeMultiplier={textGrowth.limited}>
           {subtitle}
         </Text>
       ) : null}
@@ -65,5 +77,7 @@ function Titles({ variant, title, subtitle, trailing }: Props & { variant: 'titl
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: space.gutter, paddingTop: space.card, paddingBottom: space.card },
+  header: { paddingHorizontal: space.gutter, paddingVertical: space.card },
+  // A tab's subtitle arrives with its data, and must not move the page.
+  tabTitles: { minHeight: typography.title.lineHeight + typography.meta.lineHeight },
 });

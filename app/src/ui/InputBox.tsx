@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Row } from './Stack';
-import { colors, fonts, size, space, surface } from './theme';
+import { colors, fonts, size, space, surface, textGrowth } from './theme';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -10,7 +10,7 @@ export interface InputBoxProps extends TextInputProps {
   invalid?: boolean;
 }
 
-/** The bordered input that text fields and search share. Its border shows the focus. */
+/** The bordered input that text fields and search share. */
 export function InputBox({ leading, trailing, invalid, onFocus, onBlur, ...input }: InputBoxProps) {
   const [focused, setFocused] = useState(false);
   return (
@@ -18,7 +18,7 @@ export function InputBox({ leading, trailing, invalid, onFocus, onBlur, ...input
       {leading}
       <TextInput
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={textGrowth.full}
         aria-invalid={invalid}
         {...input}
         onFocus={(event) => {
@@ -38,7 +38,8 @@ export function InputBox({ leading, trailing, invalid, onFocus, onBlur, ...input
 
 const styles = StyleSheet.create({
   box: { ...surface, paddingLeft: space.card, paddingRight: space.xs },
-  focused: { borderColor: colors.ink },
+  // The outline shows the focus on an invalid field too.
+  focused: { borderColor: colors.ink, outlineColor: colors.ink, outlineStyle: 'solid', outlineWidth: 1 },
   invalid: { borderColor: colors.danger },
   input: {
     flex: 1,

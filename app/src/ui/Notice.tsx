@@ -32,7 +32,7 @@ export function Notice({ message, tone = 'neutral', icon = toneIcons[tone], onPr
   const content = (
     <>
       <Icon name={icon} size={18} color={text} />
-      <Text variant="strong" color={text} style={styles.message}>
+      <Text variant="metaStrong" color={text} style={[styles.message, tone !== 'neutral' && styles.urgent]}>
         {message}
       </Text>
     </>
@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  message: { flex: 1, fontSize: 14, paddingVertical: space.md },
+  message: { flex: 1, paddingVertical: space.md },
+  urgent: { fontSize: 14, lineHeight: 20 },
   action: { minHeight: size.target, minWidth: size.target, alignItems: 'center', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

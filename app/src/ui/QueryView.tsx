@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { finalRefusalOf, reasonOf } from '@/platform/api';
 import { useOnline } from '@/platform/connection';
-import { errorMessage } from '@/platform/errorMessage';
 import { useFormat } from '@/platform/format';
 import { Empty } from './Empty';
 import { Notice } from './Notice';
 import { colors, space } from './theme';
 
 /** The part of a React Query result that a screen shows. */
-export interface QueryState<Data> {
+interface QueryState<Data> {
   data: Data | undefined;
   error: unknown;
   isFetching: boolean;
@@ -57,11 +57,14 @@ export function QueryView<Data>({ query, children, quiet }: Props<Data>) {
     );
   }
   if (query.error && !query.isFetching) {
+    const refusal = finalRefusalOf(query.error);
+    if (refusal) return <Empty icon="alert-circle-outline" title={t(`common.refusal.${refusal}`)} />;
+    const reason = reasonOf(query.error);
     return (
       <Empty
         icon="alert-circle-outline"
         title={t('common.loadFailed')}
-        message={errorMessage(query.error)}
+        message={t(reason === 'unreachable' ? 'common.noAnswer' : `common.refusal.${reason}`)}
         action={retry}
       />
     );

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SkipLink } from './SkipLink';
 import { colors, space } from './theme';
 import { useBottomInset } from './useBottomInset';
 import { useFocusedFieldInView } from './useFocusedFieldInView';
@@ -17,14 +18,22 @@ interface Props {
 }
 
 export function Screen({ header, children, footer, scroll = true, onRefresh }: Props) {
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const pull = usePullToRefresh(onRefresh);
   const focusedFieldInView = useFocusedFieldInView();
+  const footerRef = useRef<View>(null);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View role="main" style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
+      <View
+        role="main"
+        style={[
+          styles.fill,
+          { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        ]}
+      >
         {header}
+        {footer && !scroll ? <SkipLink footer={footerRef} /> : null}
         {scroll ? (
           <ScrollView
             {...focusedFieldInView}
@@ -38,7 +47,11 @@ export function Screen({ header, children, footer, scroll = true, onRefresh }: P
         ) : (
           <View style={[styles.fill, styles.content]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View ref={footerRef} tabIndex={-1} style={styles.footer}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
+import { textGrowth } from './theme';
 
 interface Props {
   /** Also the placeholder. */
@@ -21,6 +22,7 @@ export function SearchField({ label, value, onChangeText }: Props) {
       onChangeText={onChangeText}
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={textGrowth.limited}
       enterKeyHint="search"
       leading={<Icon name="search-outline" size={18} color="muted" />}
       trailing={

@@ -4,7 +4,7 @@ import { controlLooks } from './controlLooks';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { radius, size, space } from './theme';
+import { radius, size, space, textGrowth } from './theme';
 import { Touchable } from './Touchable';
 
 /** Switches between two or three views of one screen. */
@@ -24,7 +24,7 @@ export function Segments<Value extends string>({ label, options, value, onChange
             style={[styles.segment, box]}
           >
             {option.icon && <Icon name={option.icon} size={17} color={text} />}
-            <Text variant="strong" color={text} centered maxFontSizeMultiplier={1.3}>
+            <Text variant="strong" color={text} centered maxFontSizeMultiplier={textGrowth.limited}>
               {option.label}
             </Text>
           </Touchable>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { colors, radius, size, space } from './theme';
+import { colors, radius, size, space, textGrowth } from './theme';
 
 export interface SheetProps {
   visible: boolean;
@@ -21,7 +21,7 @@ export interface SheetProps {
 
 export function Sheet({ visible, title, message, onClose, children, footer }: SheetProps) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   // KeyboardAvoidingView does not see a keyboard that was open before it, which would cover the buttons.
   useEffect(() => {
     if (visible && Keyboard.isVisible()) Keyboard.dismiss();
@@ -36,7 +36,10 @@ export function Sheet({ visible, title, message, onClose, children, footer }: Sh
       visible={visible}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + size.target }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + size.target, paddingLeft: left, paddingRight: right }]}
+      >
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
@@ -47,25 +50,27 @@ export function Sheet({ visible, title, message, onClose, children, footer }: Sh
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: bottom + space.gutter }]}
         >
-          <Row style={styles.gutter}>
-            <Stack grow gap="xs">
-              <Text variant="heading" role="heading" aria-level={2}>
-                {title}
-              </Text>
-              {message ? <Text color="muted">{message}</Text> : null}
-            </Stack>
+          <Row spread style={styles.gutter}>
+            <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={textGrowth.limited}>
+              {title}
+            </Text>
             {footer ? null : <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
           </Row>
-          {children ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.gutter}
-            >
-              {children}
-            </ScrollView>
-          ) : null}
-          {footer ? <View style={styles.gutter}>{footer}</View> : null}
+          <ScrollView
+            role="group"
+            aria-label={message ?? title}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.gutter}
+          >
+            {message ? <Text color="muted">{message}</Text> : null}
+            {children ? (
+              <Stack gap="sm" style={styles.below}>
+                {children}
+              </Stack>
+            ) : null}
+          </ScrollView>
+          {footer ? <View style={[styles.gutter, styles.footer]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -78,11 +83,13 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: size.column,
     flexShrink: 1,
-    gap: space.card,
+    gap: space.xs,
     paddingTop: space.gutter,
     backgroundColor: colors.page,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
   gutter: { paddingHorizontal: space.gutter, gap: space.sm },
+  below: { marginTop: space.xs },
+  footer: { marginTop: space.between },
 });

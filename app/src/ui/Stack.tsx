@@ -9,7 +9,7 @@ interface Props extends ViewProps {
 
 /** Children one below another. */
 export function Stack({ gap, grow, style, ...props }: Props) {
-  return <View {...props} style={[gap && { gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...props} style={[gap && gaps[gap], grow && styles.grow, style]} />;
 }
 
 /** Children side by side, centred. `spread` pushes them to the two ends. */
@@ -24,6 +24,11 @@ export function Row({
     <Stack {...props} gap={gap} style={[styles.row, spread && styles.spread, wrap && styles.wrap, style]} />
   );
 }
+
+// In a browser, an inline gap would override a `rowGap` in `style`.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { type ColorName, colors, type TextVariant, typography } from './theme';
+import { type ColorName, colors, textGrowth, type TextVariant, typography } from './theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -8,9 +8,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color, centered, style, ...props }: Props) {
+  const isLarge = typography[variant].fontSize > typography.heading.fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isLarge ? textGrowth.limited : textGrowth.full}
+      aria-level={props.role === 'heading' ? 1 : undefined}
       {...props}
       style={[
         styles.text,

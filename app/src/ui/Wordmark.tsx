@@ -15,7 +15,12 @@ export function Wordmark({ onHero }: { onHero?: boolean }) {
       <Text variant="title" color={color} allowFontScaling={false} style={onHero && styles.largeMain}>
         {t('common.wordmark.main')}
       </Text>
-      <Text variant="label" color={onHero ? 'accent' : 'accentText'} style={styles.tagline}>
+      <Text
+        variant="label"
+        color={onHero ? 'accent' : 'accentText'}
+        allowFontScaling={false}
+        style={styles.tagline}
+      >
         {t('common.wordmark.tagline')}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import type { IconName } from './Icon';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   icon?: IconName;

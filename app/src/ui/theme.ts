@@ -73,6 +73,9 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
 
+/** How far a phone's large text setting may enlarge text. `limited` is for large type, and what never scrolls away. */
+export const textGrowth = { full: 2, limited: 1.4 } as const;
+
 /** The pale bordered surface of cards, fields and chips. */
 export const surface = {
   backgroundColor: colors.card,

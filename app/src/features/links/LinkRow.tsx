@@ -45,7 +45,7 @@ export function LinkRow({ link }: { link: LinkItem }) {
           <Text
             variant="meta"
             color={link.authenticated && online ? 'accentText' : 'muted'}
-            numberOfLines={1}
+            numberOfLines={link.authenticated ? undefined : 1}
           >
             {link.authenticated ? signedInDetail : hostOf(link.url)}
           </Text>

@@ -27,7 +27,7 @@ export function NewsCard({ item, isUnread }: { item: NewsItem; isUnread: boolean
     <Card onPress={open} style={blockId ? styles.alert : undefined}>
       <Row>
         {blockId ? <Icon name="warning" size={14} color="warning" /> : null}
-        <Text variant="label" color={blockId ? 'warning' : 'muted'} numberOfLines={1} style={styles.source}>
+        <Text variant="label" color={blockId ? 'warning' : 'muted'} style={styles.source}>
           {source}
         </Text>
         {isUnread && <Badge tone="accent" icon="ellipse" label={t('news.new')} />}

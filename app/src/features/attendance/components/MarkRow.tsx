@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { dotted } from '@/platform/text';
-import { size, space, surface, Text, Touchable, useIsNarrow } from '@/ui';
+import { size, space, surface, Text, textGrowth, Touchable, useIsNarrow } from '@/ui';
 import type { Student } from '../data/register';
 import { useRegister } from '../data/registerStore';
 import { markLabel, markTime } from '../markLabel';
@@ -45,7 +45,7 @@ export const MarkRow = memo(function MarkRow({ student, disabled, onInspect }: P
         >
           {!isNarrow && title}
           {/* A line that wrapped after a tap would move the next row from under the thumb. */}
-          <Text variant="meta" numberOfLines={isNarrow ? 2 : 1}>
+          <Text variant="meta" numberOfLines={isNarrow ? 2 : 1} maxFontSizeMultiplier={textGrowth.limited}>
             {isNarrow ? [label, note].filter(Boolean).join('\n') : dotted(label, note)}
           </Text>
           {sharedDevice && <SharedDeviceFlag />}

@@ -89,7 +89,7 @@ function Change({ entry }: { entry: HistoryEntry }) {
     <ListRow
       title={authorName ?? t('attendance.history.byStudent')}
       detail={format.moment(markedAt)}
-      trailing={
+      badge={
         <Badge
           tone={status ? markStatusTones[status] : 'neutral'}
           label={status ? markLabel(t, entry) : t('attendance.history.cleared')}
