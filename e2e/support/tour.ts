@@ -1,18 +1,16 @@
 import { expect, type Page } from '@playwright/test';
 import { button, findBlock } from './attendance';
 import { type Demo, PASSWORD } from './demo';
-import { type Language, wordsIn } from './words';
-
-/** Is called at each stop, once its content has loaded. */
-type Look = (stop: string) => Promise<void>;
+import { inspect } from './displays';
+import { allowLargeText } from './largeText';
+import { wordsIn } from './words';
 
 /** The words of a message up to its first blank to fill in. */
 const opening = (message: string) => new RegExp(`^${message.split('{{')[0]}`);
 
-/** Walks through the app's screens and sheets by tapping, in either language. */
-export function tourOf(page: Page, demo: Demo, language: Language, look: Look) {
-  const words = wordsIn(language);
-  const { alerts, attendance, auth, common, courses, home, logbook, outreach, settings } = words;
+/** Walks through the app's screens and sheets by tapping, and inspects each. */
+export function tourOf(page: Page, demo: Demo) {
+  const { alerts, attendance, auth, common, courses, home, logbook, outreach, settings } = wordsIn('en');
   const tap = (name: string | RegExp) => button(page, name).last().click();
   const tab = (name: string) => page.getByRole('tab', { name }).click();
   const type = (name: string, text: string) => page.getByRole('textbox', { name }).fill(text);
@@ -21,7 +19,7 @@ export function tourOf(page: Page, demo: Demo, language: Language, look: Look) {
 
   async function stop(name: string) {
     await expect(page.getByRole('progressbar', { name: common.loading })).toHaveCount(0);
-    await look(name);
+    await inspect(page, name);
   }
   async function sheet(name: string) {
     await expect(page.getByRole('dialog')).toBeVisible();
@@ -38,6 +36,7 @@ export function tourOf(page: Page, demo: Demo, language: Language, look: Look) {
 
   return {
     async signIn(username: string) {
+      await allowLargeText(page);
       await page.goto('/app/');
       await tap(auth.signIn);
       await stop('sign-in');
@@ -45,7 +44,7 @@ export function tourOf(page: Page, demo: Demo, language: Language, look: Look) {
       await page.getByLabel(auth.password, { exact: true }).fill(PASSWORD);
       await tap(auth.signIn);
       await expect(page.getByRole('heading', { name: home.quickAccess })).toBeVisible();
-      await stop('home');
+      await stop(`${username} home`);
     },
 
     async attendance() {
