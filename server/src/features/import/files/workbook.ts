@@ -12,7 +12,8 @@ import type { RawCell } from './header';
 const MAX_UNPACKED_MEGABYTES = 200;
 // Empty cells before a filled one count, though they take no room in the file.
 const MAX_CELLS = 20_000_000;
-const HEAP_MEGABYTES = 512;
+// Enough for a million different texts, which the reader holds at once.
+const HEAP_MEGABYTES = 768;
 const PATIENCE = 3 * MINUTE;
 
 type Message =
