@@ -1,4 +1,4 @@
-import { cpSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
@@ -54,6 +54,14 @@ test('problems and unconfirmed removals are told in words, with a status each', 
       /--allow-removals:\n {2}2027-2-BIO262-1 is no longer taught by Verónica .*\(A210\)$/,
     ),
   });
+});
+
+test('a staff number that lost its zeros in a spreadsheet gets a note', async () => {
+  await run([folder]);
+  const staff = readFileSync(join(folder, 'staff.csv'), 'utf8').replace('010482', '10482');
+  expect((await run([fileWith('staff.csv', staff)])).text).toMatch(
+    /row 2, column staff_number: 10482 looks like 010482/,
+  );
 });
 
 test('a path that is missing or holds no tables is named', async () => {

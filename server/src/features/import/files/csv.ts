@@ -9,7 +9,8 @@ import { findHeader, HEADER_SEARCH_ROWS } from './header';
 import type { TableReader } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const SEPARATOR_LINE = /^"?sep=.?"?[,;\t]*(\r\n|\r|\n)/i;
+// A byte-order mark and Excel's `sep=` line, with each byte as one character.
+const PREAMBLE = /^(\xEF\xBB\xBF)?("?sep=.?"?[,;\t]*(\r\n|\r|\n))?/i;
 const CHUNK_BYTES = 32 * 1024;
 const LONGEST_ROW = 4 * CHUNK_BYTES;
 
@@ -23,11 +24,15 @@ const optionsFor = (delimiter: string): Options => ({
 
 /** The file as UTF-8, and its lines after the first, counted only as far as an import's limit. */
 export function decodeCsv(bytes: Buffer) {
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').replace(SEPARATOR_LINE, '');
+  const utf8 = isUtf8(bytes) ? bytes : Buffer.from(legacyHookDecode(bytes, 'windows-1252'));
+  // Line ends are ASCII, and decoding a large file in one go would hold up other requests.
+  const text = utf8.toString('latin1');
+  const start = PREAMBLE.exec(text)?.[0].length ?? 0;
   const lineEnd = /\r\n?|\n/g;
+  lineEnd.lastIndex = start;
   let rowCount = 0;
   while (rowCount <= MAX_IMPORT_ROWS && lineEnd.test(text) && lineEnd.lastIndex < text.length) rowCount += 1;
-  return { utf8: Buffer.from(text), rowCount };
+  return { utf8: utf8.subarray(start), rowCount };
 }
 
 /** The right separator is the one that yields the kind's own header. */

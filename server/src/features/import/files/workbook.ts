@@ -9,7 +9,8 @@ import { MEGABYTE, tooLarge } from '../limits';
 import { aboutFiles } from '../wording/files';
 import type { RawCell } from './header';
 
-const MAX_UNPACKED_MEGABYTES = 200;
+// A million rows that LibreOffice saved come to 230.
+const MAX_UNPACKED_MEGABYTES = 300;
 // Empty cells before a filled one count, though they take no room in the file.
 const MAX_CELLS = 20_000_000;
 // Enough for a million different texts, which the reader holds at once.

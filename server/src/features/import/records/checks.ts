@@ -13,7 +13,7 @@ function lostZeros(id: string, padded: Map<string, string>) {
   return stored === undefined ? undefined : aboutCells.lostZeros(id, stored);
 }
 
-const withoutZeros = (id: string) => id.replace(/^0+/, '');
+export const withoutZeros = (id: string) => id.replace(/^0+/, '');
 
 /** Sets aside the rows that have a cause against them. A cause of `true` was reported elsewhere. */
 export async function reject<Shape extends Place>(

@@ -1,8 +1,9 @@
 import type { Row } from '../files/layouts';
 import type { Place } from '../findings';
 import type { Run } from '../run';
+import { aboutCells } from '../wording/cells';
 import { aboutRecords } from '../wording/records';
-import { reject, rejectLostZeros } from './checks';
+import { reject, rejectLostZeros, withoutZeros } from './checks';
 import { givenOr, saveRecords, type Table } from './tables';
 
 type Stored<Kind extends 'staff' | 'students'> = Omit<Row<Kind>, keyof Place>;
@@ -44,6 +45,13 @@ export async function saveStaff(run: Run) {
       active: givenOr(member.active, before?.active ?? true),
     }),
   });
+  // It is printed on the ID card. It may change, unlike an id, so this is only a note.
+  const storedNumbers = new Map(saved.map(({ before, after }) => [after.id, before?.staff_number ?? '']));
+  for (const row of run.input.staff.sound) {
+    const stored = storedNumbers.get(row.id) ?? '';
+    if (stored !== row.staff_number && withoutZeros(stored) === row.staff_number)
+      run.notes.add(row, 'staff_number', aboutCells.lostZeros(row.staff_number, stored));
+  }
   // A session holds its ID card's key, so both end here and stay ended if the person comes back.
   const inactive = saved.filter(({ after }) => !after.active).map(({ after }) => after.id);
   if (inactive.length > 0) await run.sql('DELETE FROM sessions WHERE staff_id = ANY($1)', [inactive]);
