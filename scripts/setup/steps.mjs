@@ -59,7 +59,7 @@ export const webApp = {
 export const backOffice = {
   name: 'console',
   title: 'Building the console',
-  inputs: ['core', 'console'],
+  inputs: ['core', 'console', 'templates'],
   output: 'console/dist/index.html',
   build: () =>
     run([...tool('vite', { folder: 'console' }), 'build'], {

@@ -27,6 +27,7 @@ export const MenuInput = z.object(fields).superRefine(({ weekStart, days }, cont
 export type MenuInput = z.infer<typeof MenuInput>;
 
 const MenuWeek = z.object({ id: Id, ...fields }).meta({ id: 'MenuWeek' });
+export type MenuWeek = z.infer<typeof MenuWeek>;
 
 export const menuRoutes = {
   sites: route({

@@ -1,7 +1,28 @@
 import { TZDate } from '@date-fns/tz';
-import { createContext } from 'react';
+import { createContext, useContext } from 'react';
+import { useLanguage } from '../locales';
 
 export const TimeZone = createContext('UTC');
+
+export function useFormats() {
+  const timeZone = useContext(TimeZone);
+  const locale = useLanguage();
+  return {
+    instant: (value: string) =>
+      new Date(value).toLocaleString(locale, {
+        timeZone,
+        dateStyle: 'medium',
+        timeStyle: 'short',
+        hourCycle: 'h23',
+      }),
+    day: (value: string) =>
+      new Date(value)
+        .toLocaleDateString(locale, { timeZone: 'UTC', dateStyle: 'full' })
+        .replace(/^./, (initial) => initial.toUpperCase()),
+  };
+}
+
+export type Formats = ReturnType<typeof useFormats>;
 
 /** What a date-time field shows: an instant on the university's clock, or else what was typed. */
 export const toWallClock = (value: string | null | undefined, timeZone: string) =>

@@ -1,12 +1,10 @@
 import { set, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { fromWallClock } from './clock';
-import { i18nProvider } from './locales';
+import { fromWallClock } from '../platform/clock';
+import { currentLanguage, i18nProviders } from '../locales';
 
 const INSTANT_FIELDS = ['start', 'end', 'publishedAt'];
 const RULES: Record<string, string> = {
-  'Must be a Monday': 'monday',
-  'Must be Monday to Friday of that week, once': 'weekday',
   'Must not be before the start': 'order',
   'Must start with http:// or https://': 'url',
   'An authenticated link cannot have a ticket parameter of its own': 'ticket',
@@ -25,6 +23,7 @@ export const toBody = (values: FieldValues, timeZone: string) =>
 
 function wordingOf(issue: z.core.$ZodIssue) {
   if (issue.code !== 'custom' && String(issue.input ?? '').trim() === '') return 'ra.validation.required';
+  if (issue.code === 'invalid_type' && issue.expected === 'int') return 'rules.whole';
   if (issue.code === 'too_big')
     return {
       message: `rules.${issue.origin === 'string' ? 'long' : 'max'}`,
@@ -41,7 +40,7 @@ export function refusedFields(message: string) {
     const origins = /listed origin \((.*)\)$/.exec(reason)?.[1];
     const rule = origins ? (origins.includes('://') ? 'origin' : 'noOrigin') : (RULES[reason] ?? 'refused');
     // react-admin takes a save's errors only as finished text.
-    set(errors, path, i18nProvider.translate(`rules.${rule}`, { origins, reason }));
+    set(errors, path, i18nProviders[currentLanguage()].translate(`rules.${rule}`, { origins, reason }));
   }
   return errors;
 }

@@ -4,6 +4,10 @@ import { call } from './api';
 
 const REGISTRAR_ONLY = ['holidays', 'import'];
 
+/** Only decides what is offered. The server has its own guard. */
+export const mayUse = (page: string) =>
+  !REGISTRAR_ONLY.includes(page) || sessionStorage.getItem('role') === 'registrar';
+
 export const authProvider: AuthProvider = {
   async login({ username, password }) {
     const { token, role } = await call(adminRoutes.login, { body: { username, password } });
@@ -13,10 +17,7 @@ export const authProvider: AuthProvider = {
   async checkAuth() {
     if (!sessionStorage.getItem('token')) throw { message: false };
   },
-  async checkError(error) {
-    if (error?.status === 401) throw error;
-  },
-  getIdentity: async () => ({ id: 'me', fullName: sessionStorage.getItem('username') ?? '' }),
-  canAccess: async ({ resource }) =>
-    !REGISTRAR_ONLY.includes(resource) || sessionStorage.getItem('role') === 'registrar',
+  // `call` has already offered to renew an ended session, and signing out would drop an open form.
+  async checkError() {},
+  canAccess: async ({ resource }) => mayUse(resource),
 };
