@@ -192,3 +192,18 @@ test('the keyboard reaches every student in order, and marks with the space bar'
   }
   await expect.poll(() => statuses(41)).toEqual([...Array(40).fill('present'), null]);
 });
+
+test('a merged class that one teacher cancelled lets the other tell their own section', async ({
+  page,
+  demo,
+}) => {
+  const { api, path, read } = await findBlock(demo, 2, '2027-04-19');
+  const alert = { category: 'cancellation', title: 'No class', body: 'Sorry', sectionIds: ['MAT120-1'] };
+  await api.post('/alerts', { ...alert, id: crypto.randomUUID(), blockId: (await read()).id });
+  await signIn(page, 'coteacher');
+  await page.goto(`/app${path}`);
+  await button(page, 'Notify students').click();
+  await expect(page.getByRole('radio', { name: 'Cancellation' })).toBeChecked();
+  await expect(page.getByRole('checkbox')).toHaveText([/ING104-2/]);
+  await expect(button(page, /Monday 19 April/)).toBeVisible();
+});

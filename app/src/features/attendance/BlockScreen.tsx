@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useCourse } from '@/features/courses/queries';
 import { useFormat } from '@/platform/format';
-import { dotted } from '@/platform/text';
-import { BlockStateBadge, DetailHeader, Empty, Screen, Segments, useKeyboardOpen } from '@/ui';
+import { capitalize, dotted } from '@/platform/text';
+import { BlockStateBadge, DetailHeader, Screen, Segments, useKeyboardOpen } from '@/ui';
 import { BlockFooter } from './components/BlockFooter';
 import { BlockLoader } from './components/BlockLoader';
 import { BulkMarking } from './components/BulkMarking';
 import { CodeMode } from './components/CodeMode';
 import { ManualMode } from './components/ManualMode';
-import { RefusedMarks } from './components/RefusedMarks';
+import { NoClass } from './components/NoClass';
 import { publishBlock } from './data/blockCache';
 import { useBlock } from './data/registerStore';
 import { useManualTools } from './useManualTools';
@@ -37,23 +37,13 @@ function Block({ isLive, studentId }: { isLive: boolean; studentId: string | und
   const header = (
     <DetailHeader
       title={useCourse(block.sectionId).data?.name ?? t('attendance.title')}
-      subtitle={dotted(format.day(block.date), `${block.start}–${block.end}`, block.room)}
+      subtitle={dotted(capitalize(format.day(block.date)), `${block.start}–${block.end}`, block.room)}
       trailing={<BlockStateBadge state={block.state} />}
     />
   );
 
-  if (block.state === 'holiday' || block.state === 'cancelled') {
-    return (
-      <Screen header={header}>
-        <RefusedMarks blockId={block.id} />
-        <Empty
-          icon={block.state === 'holiday' ? 'sunny-outline' : 'close-circle-outline'}
-          title={t(`common.refusal.${block.state}`)}
-          message={t('attendance.noClass')}
-        />
-      </Screen>
-    );
-  }
+  if (block.state === 'holiday' || block.state === 'cancelled')
+    return <NoClass header={header} cause={block.state} />;
   // On a small phone, the keyboard and the footer together leave no room for the students found.
   const footer = !isTyping && (
     <>

@@ -31,9 +31,10 @@ export function CoursesScreen() {
   useRefreshOnReturn(courses);
   useRefreshOnReturn(blocks);
 
+  const count = courses.data?.length ?? 0;
   const subtitle = dotted(
     terms.find(({ value }) => value === term)?.label,
-    courses.data && t('courses.count', { count: courses.data.length }),
+    count > 0 && t('courses.count', { count }),
   );
   return (
     <Screen

@@ -9,14 +9,14 @@ import { toast } from '@/platform/toast';
 import { Button, IconButton, Row } from '@/ui';
 import { reopenBlock } from '../data/blockActions';
 import { useBlock } from '../data/registerStore';
-import { useCancelClass } from '../useCancelClass';
+import { useCancellationAlert } from '../useCancellationAlert';
 import { CloseSheet } from './CloseSheet';
 
 export function BlockFooter() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { block, refusal } = useBlock();
-  const cancelClass = useCancelClass();
+  const cancelClass = useCancellationAlert();
   // Before its window opens a block has nothing to close, and is most often opened to call it off.
   const isEarly = block.state === 'scheduled' && refusal('open');
   const logbook = {

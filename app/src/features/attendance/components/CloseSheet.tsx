@@ -6,14 +6,14 @@ import { toast } from '@/platform/toast';
 import { Button, Card, ConfirmSheet, Notice, Text } from '@/ui';
 import { closeBlock } from '../data/blockActions';
 import { useRegister } from '../data/registerStore';
-import { useCancelClass } from '../useCancelClass';
+import { useCancellationAlert } from '../useCancellationAlert';
 
 /** Names who will be absent. The list stays live, so a late check-in leaves it. */
 export function CloseSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { block, rows } = useRegister((register) => register);
   const close = useMutation({ mutationFn: closeBlock, onSuccess: () => toast(t('attendance.close.done')) });
-  const cancelClass = useCancelClass();
+  const cancelClass = useCancellationAlert();
   const names = rows.filter(({ mark }) => !mark).map(({ name }) => name);
   const count = names.length;
   const hasNoMarks = count > 0 && count === rows.length;
