@@ -3,6 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+const NOT_IN_HERMES = "The phone's engine, Hermes, lacks this.";
 const NO_TEST_SUPPORT = { group: ['**/testing', '**/testing/**'], message: 'Only tests use this.' };
 const ASSEMBLIES = ['**/server', '**/demo/**', '**/production/**', '**/commands/**'];
 
@@ -64,6 +65,21 @@ export default defineConfig(
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colours come from the theme.',
         },
+      ],
+    },
+  },
+  {
+    files: ['app/src/**', 'core/src/**'],
+    ignores: ['**/*.test.*', '**/*.web.*', '**/testing/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'FinalizationRegistry'].map((name) => ({ name, message: NOT_IN_HERMES })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: NOT_IN_HERMES },
+        { object: 'Intl', allowProperties: ['Collator'], message: NOT_IN_HERMES },
       ],
     },
   },
