@@ -30,7 +30,7 @@ export const news: Feature = (context) => {
     endpoints: [
       handle(newsRoutes.feed, ({ query, staff }) => readFeed(context, staff, query)),
       ...resourceEndpoints(newsResource, {
-        list: (range) => items.findMany({ ...range, orderBy: [{ publishedAt: 'desc' }, { id: 'asc' }] }),
+        list: (range) => items.findMany({ ...range, orderBy: [{ publishedAt: 'desc' }, { id: 'desc' }] }),
         toData: (item): Prisma.NewsCreateInput => ({
           ...item,
           publishedAt: item.publishedAt ?? toInstant(clock.now()),

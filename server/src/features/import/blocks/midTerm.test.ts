@@ -40,6 +40,16 @@ test('a new room reaches only blocks that have not started, which keep their ids
   expect(moved.revision).not.toBe(revision);
 });
 
+test("a new room for only a merged course's second section moves nothing, and gets a note", async () => {
+  const u = await createUniversity(server, { A: { merge: 'm' }, B: { merge: 'm' } });
+  const schedule = [{ section_id: u.id('B'), day: 'Monday', block_no: 1, room: 'Hall' }];
+  const { changes, notes } = ok(await upload(server, { schedule }));
+  expect(changes.blocks.changed).toBe(0);
+  expect(notes).toMatchObject([
+    { row: 2, column: 'room', message: expect.stringContaining('its room, "B-12"') },
+  ]);
+});
+
 test('a moved slot spares blocks that are open, cancelled or have a logbook entry', async () => {
   const u = await createUniversity(server, { A: { students: ['a'] } });
   const [open, cancelled, planned] = await u.blocks();

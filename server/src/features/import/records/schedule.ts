@@ -27,6 +27,24 @@ async function rejectDatesOutsideTerm(run: Run) {
   });
 }
 
+// Each shared slot whose room loses to that of its course's first section, by the order that blocks use.
+const OVERRULED_ROOMS = `SELECT * FROM (
+    SELECT section_id, day, block_no, room, first_value(section_id) OVER slot AS "leadId", first_value(room) OVER slot AS "leadRoom"
+    FROM schedule_slots JOIN sections ON id = section_id WHERE course_id = ANY($1) AND NOT own_section_only
+    WINDOW slot AS (PARTITION BY course_id, day, block_no ORDER BY section_id COLLATE "C")
+  ) AS slots WHERE room <> "leadRoom"`;
+
+/** A new room for one of two merged sections would otherwise move nothing, and nobody would be told. */
+async function noteOverruledRooms({ sql, input, stale, notes }: Run) {
+  const slots = await sql<Slot & { leadId: string; leadRoom: string }>(OVERRULED_ROOMS, [[...stale.courses]]);
+  if (slots.length === 0) return;
+  const overruled = new Map(slots.map((slot) => [keyFrom(slot, SCHEDULE.key), slot]));
+  for (const row of input.schedule.sound) {
+    const slot = overruled.get(keyFrom(row, SCHEDULE.key));
+    if (slot) notes.add(row, 'room', aboutRecords.roomOfAnotherSection(slot.leadId, slot.leadRoom));
+  }
+}
+
 export async function saveSchedule(run: Run) {
   await requireKnown(run, run.input.schedule, 'section_id', 'sections');
   await rejectDatesOutsideTerm(run);
@@ -58,4 +76,5 @@ export async function saveSchedule(run: Run) {
     }
     return difference;
   });
+  await noteOverruledRooms(run);
 }

@@ -57,6 +57,10 @@ export const aboutRecords = {
     en: `${day} has passed, so this make-up class gets no block`,
     es: `El ${day} ya pasó, así que esta clase recuperativa no tendrá bloque`,
   }),
+  roomOfAnotherSection: (sectionId: string, room: string) => ({
+    en: `This block is shared with ${quoted(sectionId)} and takes its room, ${quoted(room)}. To move it, change both`,
+    es: `Este bloque se comparte con ${quoted(sectionId)} y usa su sala, ${quoted(room)}. Para moverlo, cambia ambas secciones`,
+  }),
   enrolmentEndsFirst: (from: string, to: string) => ({
     en: `${to} is before the first day, ${from}`,
     es: `${to} es anterior al primer día, ${from}`,
