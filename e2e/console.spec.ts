@@ -69,7 +69,7 @@ const RECORDS = {
   'Points of interest': { Name: 'A first', Campus: 'A campus', Latitude: '-33.4', Longitude: '-70.6' },
 };
 
-test('adds and deletes a record of each other kind, and pages a long list', async ({ page, demo }) => {
+test('adds, edits and deletes a record of each other kind, and pages a long list', async ({ page, demo }) => {
   const tuesday = page.getByRole('group', { name: 'Tuesday, May 4, 2027' });
   for (const [kind, fields] of Object.entries(RECORDS)) {
     await startNew(page, kind, fields);
@@ -81,6 +81,9 @@ test('adds and deletes a record of each other kind, and pages a long list', asyn
     if (kind === 'News') await expect(link(page, 'A first')).toContainText('Confirmed');
     await link(page, 'A first').click();
     if (kind === 'Menus') await expect(tuesday.getByLabel('Dish', { exact: true })).toHaveValue('Cazuela');
+    await page.getByRole('textbox').first().fill('A first, edited');
+    await press(page, 'Save');
+    await link(page, 'A first, edited').click();
     await press(page, 'Delete');
     await press(page, 'Confirm');
     await expect(link(page, 'Create')).toBeVisible();
@@ -125,6 +128,9 @@ test('keeps a form through a refusal, a busy server and an ended session', async
   await page.route('**/admin/links', (route) => route.fulfill(busy), { times: 1 });
   await save();
   await expect(page.getByText('The server is busy')).toBeVisible();
+  const question = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await link(page, 'Cancel').click();
+  await question;
   await endSession(page);
   await save();
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();

@@ -20,7 +20,8 @@ import { Failed, Loading } from '../ui/states';
 import type { Kind } from './kind';
 import { errorsOf, toBody } from './validation';
 
-const KEEP_TYPED = { keepDirtyValues: true };
+// The form resets whenever its record is read again, also after a save, which must still count as done.
+const KEEP_TYPED = { keepDirtyValues: true, keepIsSubmitSuccessful: true };
 
 function useBodyOf({ fromForm = (values) => values }: Kind) {
   const timeZone = useContext(TimeZone);

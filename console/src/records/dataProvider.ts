@@ -7,10 +7,12 @@ import { refusedFields } from './validation';
 const routesOf = (resource: string) => resourceRoutes(resource, { input: z.any(), stored: z.any() });
 const unsupported = () => Promise.reject(new Error('The back office has no references or bulk actions'));
 
+/** Every failure becomes an error of the form, which would otherwise count as saved and close without asking. */
 const refuseSave = (resource: string) => (error: HttpError) => {
-  if (error.body?.reason === 'already_exists') throw new HttpError(`duplicates.${resource}`, error.status);
-  if (error.body?.reason !== 'invalid') throw error;
-  throw new HttpError(error.message, error.status, { errors: refusedFields(error.body.message) });
+  const { reason, message } = error.body ?? {};
+  const serverError = reason === 'already_exists' ? `duplicates.${resource}` : error.message;
+  const fields = reason === 'invalid' ? refusedFields(message) : {};
+  throw new HttpError(serverError, error.status, { errors: { ...fields, root: { serverError } } });
 };
 
 export const dataProvider: DataProvider = {
