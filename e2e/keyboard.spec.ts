@@ -48,6 +48,7 @@ test('attendance is taken, closed and corrected by keyboard alone', async ({ pag
   await expect(heading(page, 'Cálculo Diferencial')).toBeFocused();
   await expect(page).toHaveTitle('Cálculo Diferencial · University Staff');
 
+  await tabTo(page, codeOnScreen(page));
   await activate(page, button(page, 'Projector view'));
   await expect(page.getByRole('dialog').locator(':focus')).toBeVisible();
   await keyboard.press('Escape');

@@ -1,19 +1,21 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, Icon, radius, size, space, Text, Touchable, Wordmark } from '@/ui';
 
-const entries = [
-  ['Home', 'home-outline'],
-  ['Outreach', 'people-outline'],
-  ['Events', 'ticket-outline'],
-  ['Links', 'link-outline'],
-  ['Map', 'map-outline'],
-  ['Menu', 'restaurant-outline'],
-  ['Settings', 'settings-outline'],
-] as const;
+const ICONS = {
+  Home: 'home-outline',
+  Outreach: 'people-outline',
+  Events: 'ticket-outline',
+  Links: 'link-outline',
+  Map: 'map-outline',
+  Menu: 'restaurant-outline',
+  Settings: 'settings-outline',
+} as const;
+type Section = keyof typeof ICONS;
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const { t } = useTranslation();
@@ -22,7 +24,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const route = state.routes[state.index];
   const current = route?.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route?.name;
 
-  function show(name: string) {
+  function show(name: Section) {
     if (name === 'Home') navigation.navigate('Tabs', { screen: name });
     else navigation.navigate(name);
     navigation.closeDrawer();
@@ -35,37 +37,45 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
       aria-modal={open}
       aria-hidden={!open}
       {...{ inert: !open }}
-      style={styles.drawer}
+      style={[styles.drawer, { paddingTop: top, paddingBottom: bottom, paddingRight: right }]}
     >
-      <ScrollView
-        role="navigation"
-        contentContainerStyle={[styles.menu, { paddingTop: top, paddingBottom: bottom, marginRight: right }]}
-      >
+      <ScrollView role="navigation" contentContainerStyle={styles.menu}>
         <View style={styles.brand}>
           <Wordmark />
         </View>
-        {entries.map(([name, icon]) => {
-          const active = current === name;
-          const color = active ? 'onHero' : 'ink';
-          return (
-            <Touchable
-              key={name}
-              aria-label={t(`common.screens.${name}`)}
-              aria-current={active ? 'page' : undefined}
-              onPress={() => show(name)}
-              style={[styles.entry, active && styles.active]}
-            >
-              <Icon name={icon} size={22} color={color} />
-              <Text variant="strong" color={color}>
-                {t(`common.screens.${name}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {(Object.keys(ICONS) as Section[]).map((name) => (
+          <Entry key={name} name={name} active={name === current} onShow={show} />
+        ))}
       </ScrollView>
     </View>
   );
 }
+
+interface EntryProps {
+  name: Section;
+  active: boolean;
+  onShow: (name: Section) => void;
+}
+
+// Every change of tab redraws the drawer, also while it is closed.
+const Entry = memo(function Entry({ name, active, onShow }: EntryProps) {
+  const { t } = useTranslation();
+  const label = t(`common.screens.${name}`);
+  const color = active ? 'onHero' : 'ink';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-current={active ? 'page' : undefined}
+      onPress={() => onShow(name)}
+      style={[styles.entry, active && styles.active]}
+    >
+      <Icon name={ICONS[name]} size={22} color={color} />
+      <Text variant="strong" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   drawer: { flex: 1 },

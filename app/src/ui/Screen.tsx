@@ -1,6 +1,8 @@
 import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { focusableRegion } from './focusableRegion';
 import { SkipLink } from './SkipLink';
 import { colors, space } from './theme';
 import { useBottomInset } from './useBottomInset';
@@ -18,6 +20,7 @@ interface Props {
 }
 
 export function Screen({ header, children, footer, scroll = true, onRefresh }: Props) {
+  const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const pull = usePullToRefresh(onRefresh);
@@ -37,7 +40,7 @@ export function Screen({ header, children, footer, scroll = true, onRefresh }: P
         {scroll ? (
           <ScrollView
             {...focusedFieldInView}
-            tabIndex={0}
+            {...focusableRegion(t('common.content'))}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.scrolled]}
             refreshControl={pull && <RefreshControl {...pull} />}
@@ -48,7 +51,7 @@ export function Screen({ header, children, footer, scroll = true, onRefresh }: P
           <View style={[styles.fill, styles.content]}>{children}</View>
         )}
         {footer ? (
-          <View ref={footerRef} tabIndex={-1} style={styles.footer}>
+          <View ref={footerRef} {...focusableRegion(t('common.actions'), -1)} style={styles.footer}>
             {footer}
           </View>
         ) : null}

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { focusableRegion } from './focusableRegion';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -57,9 +58,7 @@ export function Sheet({ visible, title, message, onClose, children, footer }: Sh
             {footer ? null : <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
           </Row>
           <ScrollView
-            role="group"
-            aria-label={message ?? title}
-            tabIndex={0}
+            {...focusableRegion(message ?? title)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.gutter}
           >

@@ -11,6 +11,7 @@ export function CodeText({ code, width }: { code: string; width: number }) {
     <View
       accessible
       role="img"
+      tabIndex={0}
       aria-label={`${t('attendance.code.label')}: ${characters.join(' ')}`}
       style={{ width, alignSelf: 'center' }}
     >
