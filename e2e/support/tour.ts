@@ -10,7 +10,8 @@ const opening = (message: string) => new RegExp(`^${message.split('{{')[0]}`);
 
 /** Walks through the app's screens and sheets by tapping, and inspects each. */
 export function tourOf(page: Page, demo: Demo) {
-  const { alerts, attendance, auth, common, courses, home, logbook, outreach, settings } = wordsIn('en');
+  const { alerts, attendance, auth, common, courses, home, logbook, outreach, settings, timetable } =
+    wordsIn('en');
   const tap = (name: string | RegExp) => button(page, name).last().click();
   const tab = (name: string) => page.getByRole('tab', { name }).click();
   const type = (name: string, text: string) => page.getByRole('textbox', { name }).fill(text);
@@ -50,7 +51,12 @@ export function tourOf(page: Page, demo: Demo) {
     async attendance() {
       const { students } = await findBlock(demo);
       await tap(/^2 blo/);
-      await sheet('incomplete blocks');
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await stop('incomplete blocks');
+      await page.getByRole('dialog').getByRole('button', { name: 'Cálculo Diferencial' }).click();
+      await expect(page.getByRole('searchbox')).toBeVisible();
+      await stop('incomplete block');
+      await back();
       await tap(home.startCode);
       const code = String(await codeOnScreen.textContent());
       for (const { studentId } of students.slice(0, 3)) await demo.checkIn(studentId, code, 'one-phone');
@@ -102,6 +108,8 @@ export function tourOf(page: Page, demo: Demo) {
       await tap(courses.notify);
       await page.getByRole('radio', { name: alerts.categories.cancellation }).click();
       await tap(alerts.pickBlock);
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await stop('class picker');
       await page
         .getByRole('dialog')
         .getByRole('button', { name: /\b19\b/ })
@@ -118,6 +126,12 @@ export function tourOf(page: Page, demo: Demo) {
       await stop('delivery');
       await tap(alerts.done);
       await back();
+      await tab(common.screens.Timetable);
+      await tap(timetable.next);
+      await stop('next week');
+      await page.getByRole('button', { name: common.blockState.cancelled }).first().click();
+      await expect(page.getByText(common.refusal.cancelled)).toBeVisible();
+      await stop('cancelled block');
     },
 
     async campus() {
