@@ -19,6 +19,12 @@ export const eventRoutes = {
     path: '/events',
     access: 'staff',
     summary: 'Upcoming events, soonest first',
+    query: z.object({
+      from: z
+        .enum(['now', 'today'])
+        .default('now')
+        .describe('`today` also lists those that began earlier today'),
+    }),
     reply: z.array(CampusEvent),
   }),
 };

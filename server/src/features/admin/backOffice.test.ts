@@ -140,6 +140,10 @@ test('events are the upcoming ones, soonest first', async () => {
   for (const month of ['06', '01', '04'])
     await add('events', { title: month, start: `2027-${month}-01T12:00:00-03:00` });
   expect(ok(await u.teacher.get('/events')).map(({ title }) => title)).toEqual(['04', '06']);
+
+  await server.moveTo('2027-04-01T23:30:00-03:00');
+  expect(ok(await u.teacher.get('/events'))).toMatchObject([{ title: '06' }]);
+  expect(ok(await u.teacher.get('/events?from=today'))).toMatchObject([{ title: '04' }, { title: '06' }]);
 });
 
 test('a menu is found by any date of its week, and is published once for a site', async () => {
