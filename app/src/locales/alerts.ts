@@ -6,6 +6,7 @@ export const alerts = wording(
     category: 'Category',
     title: 'Title',
     body: 'Message',
+    bodyHint: 'Students get only these words, so name the course and the day.',
     sections: 'Sections',
     block: 'Class to cancel',
     categories: {
@@ -19,6 +20,8 @@ export const alerts = wording(
     chooseBlock: 'Choose the class to cancel',
     noBlocks: 'This course has no class left to cancel.',
     pickBlock: 'Choose a class',
+    cancellationTitle: 'Class cancelled',
+    cancellationBody: 'There is no {{course}} class on {{day}} at {{time}}.',
     review: 'Review and send',
     confirm: 'Send this alert?',
     send: 'Send',
@@ -37,6 +40,7 @@ export const alerts = wording(
     category: 'Categoría',
     title: 'Título',
     body: 'Mensaje',
+    bodyHint: 'Tus estudiantes solo reciben este texto: indica el curso y el día.',
     sections: 'Secciones',
     block: 'Clase por suspender',
     categories: {
@@ -50,6 +54,8 @@ export const alerts = wording(
     chooseBlock: 'Elige la clase por suspender',
     noBlocks: 'A este curso no le quedan clases por suspender.',
     pickBlock: 'Elegir una clase',
+    cancellationTitle: 'Clase suspendida',
+    cancellationBody: 'Se suspende la clase de {{course}} del {{day}} a las {{time}}.',
     review: 'Revisar y enviar',
     confirm: '¿Enviar este aviso?',
     send: 'Enviar',

@@ -7,16 +7,20 @@ import { useOnline } from '@/platform/connection';
 import { errorMessage } from '@/platform/errorMessage';
 import { dotted } from '@/platform/text';
 import { useTextErrors } from '@/platform/useTextErrors';
-import { Button, Chip, ConfirmSheet, DetailHeader, DiscardGuard, Screen, TextField } from '@/ui';
-import { AlertSummary, DeliveryScreen } from './AlertSummary';
+import { Button, Chip, ConfirmSheet, DetailHeader, DiscardGuard, Screen, Text, TextField } from '@/ui';
+import { AlertSummary } from './AlertSummary';
 import { BlockField } from './BlockField';
 import { ChoiceField } from './ChoiceField';
+import { DeliveryScreen } from './DeliveryScreen';
 import { useAlertDraft } from './useAlertDraft';
 
 export function AlertForm({ course, blockId }: { course: Course; blockId?: string }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const { draft, change, taught, blocks, block, parsed, sending, isUnsent } = useAlertDraft(course, blockId);
+  const { draft, change, taught, blocks, block, parsed, send, sending, isUnsent } = useAlertDraft(
+    course,
+    blockId,
+  );
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const titleField = useRef<TextInput>(null);
@@ -92,6 +96,7 @@ export function AlertForm({ course, blockId }: { course: Course; blockId?: strin
         error={errorOf('body')}
         onChangeText={(body) => change({ body })}
       />
+      <Text variant="meta">{t('alerts.bodyHint')}</Text>
       <ChoiceField
         role="group"
         label={t('alerts.sections')}
@@ -115,7 +120,7 @@ export function AlertForm({ course, blockId }: { course: Course; blockId?: strin
         busy={sending.isPending}
         error={sending.error ? errorMessage(sending.error) : undefined}
         onClose={() => setIsConfirming(sending.isPending)}
-        onConfirm={() => parsed.data && sending.mutate(parsed.data)}
+        onConfirm={send}
       >
         <AlertSummary {...summary} />
       </ConfirmSheet>

@@ -4,6 +4,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { blocksQuery, sectionsQuery } from '@/features/courses/queries';
 import { ApiError } from '@/platform/api';
+import { useSession } from '@/platform/session';
 import { MemoryNotifier } from './memoryNotifier';
 import { NotifierContext } from './notifier';
 import { NotifyScreen } from './NotifyScreen';
@@ -30,6 +31,7 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function writeAlert() {
+  useSession.setState({ staff: { id: 'teacher' } });
   const notifier = new MemoryNotifier(sections);
   const client = new QueryClient({
     defaultOptions: { queries: { staleTime: Infinity, gcTime: Infinity }, mutations: { gcTime: Infinity } },
