@@ -133,7 +133,7 @@ describe('a teacher', () => {
     await launch('teacher', `blocks/${id}`);
     await press('Add logbook entry');
     await type('Topic', 'Regla de la cadena 🧮');
-    await type('Activities', 'Worked examples');
+    await type('Activities (optional)', 'Worked examples');
     await press('Save');
     await waitFor(async () =>
       expect(JSON.stringify(await demo.teacher.get(`/logbook?sectionId=${sectionId}`))).toContain(
@@ -144,6 +144,15 @@ describe('a teacher', () => {
     await press('Logbook');
     await pressText('Regla de la cadena 🧮');
     expect(await see('Worked examples')).toBeVisible();
+  });
+
+  test('gets typed text back after an expired session and a restart', async () => {
+    await launch('teacher', `blocks/${(await demo.todaysBlock(1)).id}/logbook`);
+    await type('Topic', 'Half a thought');
+    require('@/platform/session/store').endSession('expired');
+    await control('Password');
+    await launch('teacher');
+    expect(await control('Topic')).toHaveDisplayValue('Half a thought');
   });
 });
 

@@ -36,7 +36,7 @@ export function EntryCard({ entry }: { entry: ShownEntry }) {
         <Stack gap="xs">
           <Row>
             <Stack grow>
-              <Text variant="meta">{capitalize(format.day(block.date))}</Text>
+              <Text variant="meta">{dotted(capitalize(format.day(block.date)), block.start)}</Text>
             </Stack>
             <Badge label={t(`logbook.state.${syncState}`)} {...stateLooks[syncState]} />
             <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
@@ -59,7 +59,7 @@ export function EntryCard({ entry }: { entry: ShownEntry }) {
                 <Text selectable>{entry[field]}</Text>
               </Stack>
             ))}
-          <Text variant="meta">{dotted(`${block.start}–${block.end}`, entry.authorName)}</Text>
+          <Text variant="meta">{entry.authorName}</Text>
           {lock ? (
             <Text variant="meta">{lock}</Text>
           ) : (

@@ -91,9 +91,20 @@ export function EntryForm({ course, block, entries, edited }: Props) {
           <SectionTitle>{t('logbook.another')}</SectionTitle>
         </>
       )}
-      <TextField ref={topicField} label={t('logbook.topic')} {...bind('topic')} />
-      <TextField multiline label={t('logbook.activities')} {...bind('activities')} />
-      <TextField multiline label={t('logbook.optionalNote')} {...bind('note')} />
+      <TextField
+        ref={topicField}
+        autoFocus={entries.length === 0}
+        label={t('logbook.topic')}
+        {...bind('topic')}
+      />
+      {(['activities', 'note'] as const).map((field) => (
+        <TextField
+          multiline
+          key={field}
+          label={t('logbook.optional', { field: t(`logbook.${field}`) })}
+          {...bind(field)}
+        />
+      ))}
       <DiscardGuard active={isUnsaved} />
     </Screen>
   );
