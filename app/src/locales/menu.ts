@@ -2,8 +2,8 @@ import { wording } from './wording';
 
 export const menu = wording(
   {
-    thisWeek: 'This week · prices in CLP',
-    nextWeek: 'Next week · prices in CLP',
+    thisWeek: 'This week',
+    nextWeek: 'Next week',
     site: 'Site',
     day: 'Day',
     notPublishedHint: 'The dishes appear here once the cafeteria publishes them.',
@@ -11,8 +11,8 @@ export const menu = wording(
     noDishesHint: 'Try another day or another site.',
   },
   {
-    thisWeek: 'Esta semana · precios en CLP',
-    nextWeek: 'Próxima semana · precios en CLP',
+    thisWeek: 'Esta semana',
+    nextWeek: 'Próxima semana',
     site: 'Casino',
     day: 'Día',
     notPublishedHint: 'Los platos aparecerán aquí cuando el casino los publique.',

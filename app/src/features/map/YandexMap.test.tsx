@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { useForegroundPermissions } from 'expo-location';
-import { TurboModuleRegistry } from 'react-native';
+import { DeviceEventEmitter, TurboModuleRegistry } from 'react-native';
 import '@/platform/i18n';
 
 const mockInit = jest.fn();
@@ -75,4 +75,12 @@ test('has no location dot until the person asks for it and allows it', async () 
 
   await showMap({ granted: true });
   expect(screen.UNSAFE_getByType('YamapView').props.showUserPosition).toBe(true);
+});
+
+test('gives way to the results while the keyboard is open', async () => {
+  await showMap();
+  expect(screen.getByLabelText('Show my location')).toBeVisible();
+  for (const event of ['keyboardWillShow', 'keyboardDidShow'])
+    act(() => DeviceEventEmitter.emit(event, { endCoordinates: { height: 300 } }));
+  expect(screen.queryByLabelText('Show my location')).toBeNull();
 });

@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, TurboModuleRegistry, View } from 'react-native';
 import { ignoreFailure } from '@/platform/storage';
-import { IconButton, space, surface } from '@/ui';
+import { IconButton, space, surface, useKeyboardOpen } from '@/ui';
 import pin from '../../../assets/pin.png';
 import type { Library, YamapRef } from './yamapTypes';
 
@@ -53,6 +53,7 @@ function Canvas({ library: { Yamap, Marker }, places, shown, onSelect }: Props &
   const map = useRef<YamapRef>(null);
   const [isLoaded, setLoaded] = useState(false);
   const [permission, askPermission] = useForegroundPermissions();
+  const isSearching = useKeyboardOpen();
   const [first] = places;
 
   useEffect(() => {
@@ -60,7 +61,7 @@ function Canvas({ library: { Yamap, Marker }, places, shown, onSelect }: Props &
   }, [isLoaded, shown]);
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isSearching && styles.hidden]}>
       <Yamap
         ref={map}
         aria-hidden
@@ -96,4 +97,6 @@ function Canvas({ library: { Yamap, Marker }, places, shown, onSelect }: Props &
 
 const styles = StyleSheet.create({
   frame: { ...surface, height: '38%', alignItems: 'flex-end', padding: space.sm, overflow: 'hidden' },
+  // Beside the keyboard, a small phone would have room for one result.
+  hidden: { display: 'none' },
 });

@@ -2,6 +2,7 @@ import { menuRoutes } from '@university-staff/core/menu';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/platform/clock';
 import { invalidateRoutes } from '@/platform/queries';
+import { dotted } from '@/platform/text';
 import { useRefreshOnReturn } from '@/platform/useRefreshOnReturn';
 import { Chips, QueryView, Screen, TabHeader } from '@/ui';
 import { chooseSite, useChosenSite } from './chosenSite';
@@ -17,15 +18,11 @@ export function MenuScreen() {
   const chosen = useChosenSite(({ name }) => name);
   useRefreshOnReturn(sites);
   const site = sites.data?.find((name) => name === chosen) ?? sites.data?.[0];
+  const week = t(monday > today ? 'menu.nextWeek' : 'menu.thisWeek');
 
   return (
     <Screen
-      header={
-        <TabHeader
-          title={t('common.screens.Menu')}
-          subtitle={t(monday > today ? 'menu.nextWeek' : 'menu.thisWeek')}
-        />
-      }
+      header={<TabHeader title={t('common.screens.Menu')} subtitle={dotted(site, week)} />}
       onRefresh={() => invalidateRoutes(menuRoutes.sites, menuRoutes.week)}
     >
       {/* With a site, the age that matters is its menu's. */}
@@ -41,7 +38,7 @@ export function MenuScreen() {
                 value={site}
                 onChange={chooseSite}
               />
-              <SiteMenu key={monday} site={site} monday={monday} />
+              <SiteMenu key={today} site={site} monday={monday} />
             </>
           )
         }

@@ -24,6 +24,7 @@ export function markRead(staffId: string, ids: readonly string[]) {
 export function useUnread(items: readonly NewsItem[] = []): ReadonlySet<string> {
   const staff = useStaff();
   const read = new Set(useReadIds((byStaff) => byStaff[staff.id]));
-  const recent = items.filter(({ blockId }, position) => blockId || position < PAGE_SIZE);
+  const alerts = items.filter(({ kind }) => kind === 'attendance_alert');
+  const recent = [...alerts, ...items.filter(({ kind }) => kind === 'news').slice(0, PAGE_SIZE)];
   return new Set(recent.map(({ id }) => id).filter((id) => !read.has(id)));
 }
