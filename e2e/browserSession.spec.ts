@@ -1,4 +1,3 @@
-import { HOUR, MINUTE } from '@university-staff/core/calendar';
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from './support';
 import { button, findBlock, mark, queueRows, rowOf, waitUntilStored } from './support/attendance';
@@ -21,12 +20,12 @@ test("a classroom's browser forgets everything but the queue 12 hours after sign
   await button(page, 'Manual').click();
   await mark(page, students[0], 'Absent');
 
-  await page.clock.fastForward(12 * HOUR - 10 * MINUTE);
+  await page.clock.fastForward('11:50:00');
   await page.reload();
   await expect(rowOf(page, students[0])).toContainText('waiting to send');
   expect(await stored(page)).toMatch(/refreshToken/);
 
-  await page.clock.fastForward(11 * MINUTE);
+  await page.clock.fastForward('11:00');
   await expect(page.getByLabel('Password', { exact: true })).toBeVisible();
   expect(await stored(page)).not.toMatch(new RegExp(`refreshToken|Camila|${students[0].name}`));
   expect(await queueRows(page)).toHaveLength(1);

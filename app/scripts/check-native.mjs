@@ -89,7 +89,10 @@ function checkAndroid() {
     ],
     ['ACCESS_BACKGROUND_LOCATION'],
   );
-  assertHolds(`${main}/res/values/strings.xml`, [`>${env.APP_NAME}<`]);
+  assertHolds(`${main}/res/values/strings.xml`, [
+    `>${env.APP_NAME}<`,
+    'user_interface_style" translatable="false">light<',
+  ]);
   assertHolds(`${main}/res/values/styles.xml`, ['@drawable/splashscreen_logo']);
   assertHolds(`${main}/res/mipmap-anydpi-v26/ic_launcher.xml`, [
     'ic_launcher_foreground',

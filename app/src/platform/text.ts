@@ -1,5 +1,3 @@
-export { fold, searchFor } from '@university-staff/core/search';
-
 /** A name's words with the given names first. Students' names come as "family names, given names". */
 function nameParts(name: string) {
   const parts = name.includes(',') ? name.split(',').reverse() : name.trim().split(/\s+/);

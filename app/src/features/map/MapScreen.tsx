@@ -1,7 +1,8 @@
 import type { PointOfInterest, PoiType } from '@university-staff/core/map';
+import { searchFor } from '@university-staff/core/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, searchFor } from '@/platform/text';
+import { dotted } from '@/platform/text';
 import { useRefreshOnReturn } from '@/platform/useRefreshOnReturn';
 import {
   Chips,

@@ -25,10 +25,12 @@ interface Lane {
   next?: Promise<void>;
   failures: number;
   retry?: ReturnType<typeof setTimeout>;
+  /** Its session has ended, so what it has under way must not touch the next person's queue. */
+  isForgotten?: boolean;
 }
 
 let senders: readonly QueueSender[] = [];
-let lanes = new Map<string, Lane>();
+const lanes = new Map<string, Lane>();
 
 const waitingFor = (sender: QueueSender) =>
   queueStore.getState().items.filter((item) => item.kind === sender.kind && !item.refusal && isOnDisk(item));
@@ -47,15 +49,13 @@ async function settle(batch: QueueItem[], refusals: Refusals) {
   // An item that was edited while its earlier text travelled has still to be sent.
   const sequences = new Map(queueStore.getState().items.map(({ id, sequence }) => [id, sequence]));
   const answered = batch.filter(({ id, sequence }) => sequences.get(id) === sequence);
-  const refused = answered.map((item) => ({ ...item, refusal: refusals[item.id] ?? null }));
-  await changeQueue(
-    refused.filter(({ refusal }) => refusal),
-    refused.filter(({ refusal }) => !refusal).map(({ id }) => id),
-  );
+  const judged = answered.map((item) => ({ ...item, refusal: refusals[item.id] ?? null }));
+  const refused = judged.filter(({ refusal }) => refusal);
+  const acceptedIds = judged.filter(({ refusal }) => !refusal).map(({ id }) => id);
+  await changeQueue(refused, acceptedIds);
 }
 
 async function drain(sender: QueueSender, laneName: string, lane: Lane) {
-  const ownLanes = lanes;
   for (;;) {
     const [first, ...rest] = waitingFor(sender).filter((item) => sender.laneOf(item) === laneName);
     if (!first) return;
@@ -63,7 +63,7 @@ async function drain(sender: QueueSender, laneName: string, lane: Lane) {
     const refusals = await refusalsOf(sender, batch);
     // A restart must find each change on disk, in the queue or in the cache.
     await saveQueries();
-    if (lanes !== ownLanes) throw new ApiError('session_expired');
+    if (lane.isForgotten) throw new ApiError('session_expired');
     await settle(batch, refusals);
     lane.failures = 0;
   }
@@ -74,11 +74,10 @@ export function sendLane(sender: QueueSender, laneName: string): Promise<void> {
   const key = `${sender.kind}/${laneName}`;
   const lane = lanes.get(key) ?? { failures: 0 };
   lanes.set(key, lane);
-  const isCurrent = () => lanes.get(key) === lane;
   if (lane.sending) {
     // Going round again catches an item that was added, or a connection that came back, during this round.
     lane.next ??= lane.sending
-      .catch((error: unknown) => (isOnline() && isCurrent() ? undefined : Promise.reject(error)))
+      .catch((error: unknown) => (isOnline() && !lane.isForgotten ? undefined : Promise.reject(error)))
       .finally(() => (lane.next = undefined))
       .then(() => sendLane(sender, laneName));
     return lane.next;
@@ -88,7 +87,7 @@ export function sendLane(sender: QueueSender, laneName: string): Promise<void> {
     .finally(() => (lane.sending = undefined))
     .catch((error: unknown) => {
       const delay = sender.retryDelays[lane.failures++] ?? sender.retryDelays.at(-1);
-      if (isCurrent()) lane.retry = setTimeout(() => retry(sender, laneName), delay);
+      if (!lane.isForgotten) lane.retry = setTimeout(() => retry(sender, laneName), delay);
       throw error;
     });
   return lane.sending;
@@ -112,8 +111,11 @@ export function flushQueue() {
 }
 
 export function forgetLanes() {
-  lanes.forEach(({ retry }) => clearTimeout(retry));
-  lanes = new Map();
+  for (const lane of lanes.values()) {
+    clearTimeout(lane.retry);
+    lane.isForgotten = true;
+  }
+  lanes.clear();
 }
 
 export function startSending(featureSenders: readonly QueueSender[]) {

@@ -1,6 +1,6 @@
+import { searchFor } from '@university-staff/core/search';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { searchFor } from '@/platform/text';
 import { List, type ListRef, SearchField, useIsNarrow, useKeyboardOpen } from '@/ui';
 import type { Student } from '../data/register';
 import { useBlock, useRegister } from '../data/registerStore';

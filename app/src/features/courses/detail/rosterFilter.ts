@@ -1,5 +1,5 @@
 import type { StudentAttendance } from '@university-staff/core/courses';
-import { searchFor } from '@/platform/text';
+import { searchFor } from '@university-staff/core/search';
 
 export interface RosterFilter {
   search: string;

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { courseRoutes } from '@university-staff/core/courses';
+import { fold } from '@university-staff/core/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/platform/api';
@@ -7,7 +8,6 @@ import { useToday } from '@/platform/clock';
 import { useOnline } from '@/platform/connection';
 import { errorMessage } from '@/platform/errorMessage';
 import { useLanguage } from '@/platform/i18n';
-import { fold } from '@/platform/text';
 import { Button, IconButton, Notice, Sheet } from '@/ui';
 import { type Course, sectionLabels } from '../course';
 import { shareFile } from './shareFile';
