@@ -2,7 +2,7 @@ import './screenSetup';
 import NetInfo from '@react-native-community/netinfo';
 import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { AppState, DeviceEventEmitter, Linking, TurboModuleRegistry } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, Platform, TurboModuleRegistry } from 'react-native';
 import { startDemo } from './demo';
 import { device, wipeDevice } from './device';
 
@@ -29,7 +29,7 @@ export function setUpApp() {
     const findModule = TurboModuleRegistry.get;
     jest
       .spyOn(TurboModuleRegistry, 'get')
-      .mockImplementation((name) => (name === 'RNSimpleToast' ? {} : findModule(name)));
+      .mockImplementation((name) => (name === 'RNSimpleToast' && Platform.OS === 'ios' ? {} : findModule(name)));
     AppState.addEventListener.mockImplementation((type, listener) => {
       if (type === 'change') appStateListeners.add(listener);
       return { remove: () => appStateListeners.delete(listener) };
