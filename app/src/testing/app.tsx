@@ -29,7 +29,9 @@ export function setUpApp() {
     const findModule = TurboModuleRegistry.get;
     jest
       .spyOn(TurboModuleRegistry, 'get')
-      .mockImplementation((name) => (name === 'RNSimpleToast' && Platform.OS === 'ios' ? {} : findModule(name)));
+      .mockImplementation((name) =>
+        name === 'RNSimpleToast' && Platform.OS === 'ios' ? {} : findModule(name),
+      );
     AppState.addEventListener.mockImplementation((type, listener) => {
       if (type === 'change') appStateListeners.add(listener);
       return { remove: () => appStateListeners.delete(listener) };

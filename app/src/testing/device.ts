@@ -35,5 +35,5 @@ export const expoSecureStore = {
   deleteItemAsync: async (key) => void device.keychain.delete(key),
 };
 
-/** A phone with a notch and a home bar. */
-export const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+/** A notch and a home bar, and the sides that they take in landscape. */
+export const INSETS = { top: 47, bottom: 34, left: 44, right: 48 };

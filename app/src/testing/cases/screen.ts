@@ -14,6 +14,8 @@ export function screenCases(demo) {
     expect(StyleSheet.flatten(page().props.style)).toMatchObject({
       paddingTop: INSETS.top,
       paddingBottom: INSETS.bottom,
+      paddingLeft: INSETS.left,
+      paddingRight: INSETS.right,
     });
     setKeyboard(true);
     expect(StyleSheet.flatten(page().props.style).paddingBottom).toBe(0);
@@ -79,13 +81,13 @@ export function screenCases(demo) {
       await launch('teacher', 'settings');
       await press('More sections');
       // The drawer is revealed by an animation, which does not run here.
-      const entry = () => screen.getByLabelText('Outreach', { includeHiddenElements: true });
+      const isOpen = () => screen.UNSAFE_getAllByProps({ role: 'dialog' })[0].props['aria-modal'];
       // It reports its opening a turn later, which would undo an instant press.
       await act(() => new Promise((turn) => setTimeout(turn)));
-      expect(entry()).toBeEnabled();
+      expect(isOpen()).toBe(true);
       pressAndroidBack();
       expect(await control('Sign out')).toBeVisible();
-      expect(entry()).toBeDisabled();
+      expect(isOpen()).toBe(false);
       pressAndroidBack();
       expect(await see('Hello, Camila')).toBeVisible();
     });
