@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, signIn, submitSignIn, test } from './support';
+import { button } from './support/attendance';
 import { expireSession } from './support/session';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 async function write(page: Page, course: RegExp) {
   await signIn(page);

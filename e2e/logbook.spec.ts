@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, signIn, START, submitSignIn, test } from './support';
+import { button } from './support/attendance';
 import { expireSession } from './support/session';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const topic = (page: Page) => page.getByRole('textbox', { name: 'Topic' });
 const card = (page: Page) => button(page, /Separable equations/);
 

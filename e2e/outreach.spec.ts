@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, signIn, test } from './support';
+import { button } from './support/attendance';
 import { openSection } from './support/campus';
 
 const activity = {
@@ -10,7 +11,6 @@ const activity = {
   capacity: 1,
 };
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const fair = (page: Page) => page.getByRole('button', { name: /Trial fair/ });
 
 async function openFair(page: Page) {

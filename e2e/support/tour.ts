@@ -117,7 +117,7 @@ export function tourOf(page: Page, demo: Demo) {
         .click();
       await expect(page.getByRole('dialog')).toBeHidden();
       await stop('notify');
-      await type(alerts.title, 'Clase suspendida');
+      await type(alerts.title, 'Hoy no hay clase');
       await type(alerts.body, 'La recuperaremos la próxima semana.');
       await tap(alerts.review);
       await stop('confirming an alert');
