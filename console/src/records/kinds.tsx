@@ -1,5 +1,5 @@
 import { EventInput, type CampusEvent } from '@university-staff/core/events';
-import { HolidayInput, type StoredHoliday } from '@university-staff/core/import';
+import { HolidayInput, type StoredHoliday } from '@university-staff/core/holidays';
 import { LinkInput, type LinkItem } from '@university-staff/core/links';
 import { PoiInput, PoiType, type PointOfInterest } from '@university-staff/core/map';
 import { NewsInput, type NewsRecord } from '@university-staff/core/news';

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { resourceRoutes } from '../admin';
-import { Day, Id, requiredText, route } from '../contract';
+import { route } from '../contract';
 import { ImportReport } from './schemas';
 
 const Flag = z.stringbool().default(false);
@@ -18,15 +17,3 @@ export const importRoutes = {
     refusals: ['import_invalid', 'confirm_removals'],
   }),
 };
-
-export const HolidayInput = z.object({ date: Day, localName: requiredText(200) });
-export type HolidayInput = z.infer<typeof HolidayInput>;
-
-export const StoredHoliday = HolidayInput.extend({ id: Id });
-export type StoredHoliday = z.infer<typeof StoredHoliday>;
-
-export const holidayRoutes = resourceRoutes('holidays', {
-  input: HolidayInput,
-  stored: StoredHoliday,
-  access: 'registrar',
-});

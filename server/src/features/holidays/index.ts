@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { holidayRoutes, type HolidayInput, type StoredHoliday } from '@university-staff/core/import';
+import { holidayRoutes, type HolidayInput, type StoredHoliday } from '@university-staff/core/holidays';
 import type { Feature } from '../../platform/context';
 import type { Sql } from '../../platform/database/types';
 import { Refusal } from '../../platform/errors';
