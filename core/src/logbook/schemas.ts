@@ -10,6 +10,9 @@ export const LogbookInput = z.object({
   topic: requiredText(LOGBOOK_LIMITS.topic),
   activities: text(LOGBOOK_LIMITS.activities).default(''),
   note: text(LOGBOOK_LIMITS.note).nullish(),
+  editedAt: Instant.optional().describe(
+    'A save is ignored once a later one has arrived. Default, and at most: now.',
+  ),
 });
 export type LogbookInput = z.infer<typeof LogbookInput>;
 

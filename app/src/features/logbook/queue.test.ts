@@ -3,8 +3,8 @@ import { refusal } from '@/testing/fakeServer';
 import { setUpPhone, until } from '@/testing/phone';
 
 const phone = setUpPhone(() => {
-  const { logbookQueue } = require('./queue');
-  return { logbookQueue, senders: [logbookQueue.sender] };
+  const { logbookQueue, queueEntry } = require('./queue');
+  return { logbookQueue, queueEntry, senders: [logbookQueue.sender] };
 });
 
 const entry = { id: 'entry', blockId: 'block', topic: 'Limits', activities: '', note: null };
@@ -36,4 +36,22 @@ test('a refused entry keeps its text on the device', async () => {
   await app.logbookQueue.add([item]);
   await until(() => app.logbookQueue.items()[0].refusal);
   expect(phone.launch().logbookQueue.items()).toMatchObject([{ ...item, refusal: 'edit_window_closed' }]);
+});
+
+test('an edit is sent as later than the text it replaces, when the clock is behind', async () => {
+  phone.server.routes['POST /logbook'] = ({ body }) => body;
+  const app = phone.launch();
+  await app.signInAs('teacher');
+  const block = {
+    id: 'block',
+    sectionIds: ['s'],
+    date: '2027-04-14',
+    blockNo: 1,
+    start: '08:15',
+    end: '09:35',
+    room: '',
+  };
+  await app.queueEntry(entry, { courseId: 'course', block }, { updatedAt: '2099-01-01T00:00:00.000Z' });
+  await until(() => app.logbookQueue.items().length === 0);
+  expect(phone.server.sent('POST /logbook')[0].body.editedAt).toBe('2099-01-01T00:00:00.001Z');
 });

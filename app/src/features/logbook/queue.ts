@@ -19,8 +19,10 @@ export const logbookQueue = defineQueue<{ courseId: string; entry: QueuedEntry }
   batchSize: 1,
   laneOf: ({ id }) => id,
   async send([{ payload }]) {
-    const { id, blockId, topic, activities, note } = payload.entry;
-    const saved = await call(logbookRoutes.save, { body: { id, blockId, topic, activities, note } });
+    const { id, blockId, topic, activities, note, updatedAt: editedAt } = payload.entry;
+    const saved = await call(logbookRoutes.save, {
+      body: { id, blockId, topic, activities, note, editedAt },
+    });
     const { queryKey } = entriesQuery(payload.courseId);
     // A list that was read before the save would hide the entry.
     await queryClient.cancelQueries({ queryKey });
@@ -44,7 +46,8 @@ export function queueEntry(input: LogbookInput, { courseId, block }: EntryPlace,
     // The queue outlives the session, so parsing drops a roster that came with the block.
     block: LogbookEntry.shape.block.parse(block),
     firstSyncedAt: existing?.firstSyncedAt ?? null,
-    updatedAt: toInstant(serverNow()),
+    // The clock's offset can step back, and an edit must still beat the text that it replaces.
+    updatedAt: toInstant(Math.max(serverNow(), existing ? Date.parse(existing.updatedAt) + 1 : 0)),
   };
   return logbookQueue.add([{ id: entry.id, payload: { courseId, entry } }]);
 }

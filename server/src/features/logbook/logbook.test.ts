@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@university-staff/core/calendar';
+import { DAY, MINUTE, toInstant } from '@university-staff/core/calendar';
 import { expect, test } from 'vitest';
 import { ok, refusal } from '../../testing/client';
 import { startWithOutside } from '../../testing/outside';
@@ -53,6 +53,18 @@ test('resending makes one entry and one call, also at once and after the edit wi
   await server.runDueWork();
   expect(await list()).toEqual([synced]);
   expect(sent()).toHaveLength(1);
+});
+
+test('a save that arrives after a later edit is ignored, also when that edit changed nothing', async () => {
+  const { start, save, settled } = await setUp();
+  const saveAt = (minutes, topic) => save({ topic, editedAt: toInstant(start + minutes * MINUTE) });
+  ok(await saveAt(-9, 'Kept'));
+  ok(await saveAt(-3, 'Kept'));
+  expect(ok(await saveAt(-6, 'Timed out'))).toMatchObject({ topic: 'Kept' });
+  expect(await settled()).toMatchObject({ topic: 'Kept', syncState: 'synced' });
+  // A time in the future counts as now, so it locks out no later edit.
+  ok(await saveAt(600, 'Fast clock'));
+  expect(ok(await saveAt(0, 'Newest'))).toMatchObject({ topic: 'Newest' });
 });
 
 test('the portal is tried again after 1, 5 and then every 15 minutes', async () => {

@@ -6,6 +6,16 @@ import { AT_ONCE } from '../../platform/outbox';
 import { lockBlock } from '../attendance';
 import { readEntry } from './entries';
 
+/** Notes the edit's time, unless a later edit is known: a save that timed out can still arrive after it. */
+async function claimAsLatest(sql: Sql, { id, editedAt }: LogbookInput, now: number) {
+  const claimed = await sql(
+    `UPDATE logbook_entries SET edited_at = least($2::timestamptz, $3)
+     WHERE id = $1 AND coalesce(edited_at <= $2, true) RETURNING id`,
+    [id, editedAt ?? null, toInstant(now)],
+  );
+  return claimed.length > 0;
+}
+
 /** Creates or edits an entry inside a transaction, and leaves it due for the portal if it changed. */
 export async function saveEntry(sql: Sql, input: LogbookInput, authorId: string, now: number) {
   const { id, blockId, topic, activities } = input;
@@ -19,11 +29,12 @@ export async function saveEntry(sql: Sql, input: LogbookInput, authorId: string,
     [...values, blockId, authorId],
   );
   const entry = await readEntry(sql, id);
-  if (created.length > 0) return entry;
-
   if (entry.authorId !== authorId) throw new Refusal('forbidden', 'Only its author can edit an entry');
   if (entry.blockId !== blockId)
     throw new Refusal('invalid', 'blockId: An entry cannot move to another block');
+  const isLatest = await claimAsLatest(sql, input, now);
+  if (created.length > 0 || !isLatest) return entry;
+
   const isResent = entry.topic === topic && entry.activities === activities && entry.note === note;
   // A rejected entry is offered again even unchanged, since the cause may have been put right at the portal.
   if (isResent && entry.syncState !== 'failed') return entry;
