@@ -16,6 +16,7 @@ test.beforeEach(async ({ page }) => {
 const link = (page: Page, name: string) => page.getByRole('link', { name });
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const endSession = (page: Page) => page.evaluate("sessionStorage.setItem('token', 'ended')");
+const faultsIn = (page: Page, language: 'en' | 'es' = 'es') => faultsOf(page, language, { withAxe: true });
 const csv = (name: string, text: string) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
 
 async function fill(page: Page, fields: Record<string, string>) {
@@ -93,12 +94,13 @@ test('adds, edits and deletes a record of each other kind, and pages a long list
   const admin = await demo.asAdmin();
   for (let year = 2030; year < 2056; year++)
     await admin.post('/admin/holidays', { date: `${year}-01-02`, localName: `Día ${year}` });
+  await page.getByLabel('Search').fill('left behind');
   await link(page, 'Holidays').click();
-  await page.getByLabel('Search').fill('dia 20');
-  await expect(page).toHaveURL(/search/);
   await press(page, 'Next');
   await expect(page.getByRole('listitem').first()).toContainText('Día 2030');
   await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
+  await page.getByLabel('Search').fill('dia 2055');
+  await expect(page.getByRole('listitem')).toHaveText([/Día 2055/]);
 });
 
 test('keeps a form through a refusal, a busy server and an ended session', async ({ page, allowError }) => {
@@ -165,14 +167,14 @@ test("tells an import's problems and removals in either language, and imports on
   await press(page, 'Español');
   await expect(page.getByRole('listitem')).toContainText('"never" no es un día');
   await page.setViewportSize({ width: 390, height: 800 });
-  expect(await faultsOf(page)).toEqual([]);
+  expect(await faultsIn(page)).toEqual([]);
 
   await choose('Sábado');
   await expect(
     page.getByText(/deja de tener clases el (lunes|martes|miércoles|jueves|viernes)/),
   ).toBeVisible();
   await expect(page.getByRole('row', { name: /^Horario 1 0/ })).toBeVisible();
-  expect(await faultsOf(page)).toEqual([]);
+  expect(await faultsIn(page)).toEqual([]);
   await press(page, 'Importar con estas eliminaciones');
   await expect(page.getByText('Importado', { exact: true })).toBeVisible();
   await choose('Sábado');
@@ -186,13 +188,13 @@ test('every page is accessible and fits, also when it fails, and offers only wha
 }) => {
   allowError(/ERR_FAILED/);
   const rawKey = new RegExp(`\\b(${Object.keys(en).join('|')})\\.[a-z]|%\\{`);
-  async function audit(name: string) {
+  async function audit(name: string, language?: 'en') {
     await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
     await expect(page.getByRole('progressbar')).toBeHidden();
     await expect(page.getByRole('main')).not.toContainText(rawKey);
-    expect(await faultsOf(page), name).toEqual([]);
+    expect(await faultsIn(page, language), name).toEqual([]);
   }
-  await audit('News');
+  await audit('News', 'en');
   await press(page, 'Español');
   await page.setViewportSize({ width: 390, height: 800 });
   for (const [kind, title] of Object.entries(es.newRecord)) {
@@ -218,7 +220,7 @@ test('every page is accessible and fits, also when it fails, and offers only wha
   await expect(page.getByRole('navigation').getByRole('link')).toHaveText(
     Object.values(es.pages).slice(0, -2),
   );
-  expect(await faultsOf(page)).toEqual([]);
+  expect(await faultsIn(page)).toEqual([]);
   await press(page, 'Cerrar sesión');
   await audit('University Staff');
 });

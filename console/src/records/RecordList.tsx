@@ -78,6 +78,8 @@ export function RecordList({ kind }: { kind: Kind }) {
     perPage: PAGE_SIZE,
     // A remembered search would hide the record that was just added.
     storeKey: false,
+    // A search applies after a pause. In the address, it would pull back someone who had left by then.
+    disableSyncWithLocation: true,
     queryOptions: {
       // The page shows a failure itself.
       onError() {},
