@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { button, findBlock } from './attendance';
+import { openSection } from './campus';
 import { type Demo, PASSWORD } from './demo';
 import { inspect } from './displays';
 import { allowLargeText } from './largeText';
@@ -29,8 +30,7 @@ export function tourOf(page: Page, demo: Demo) {
     await expect(page.getByRole('dialog')).toBeHidden();
   }
   async function section(name: keyof typeof common.screens) {
-    await tap(common.openDrawer);
-    await page.getByRole('navigation').getByText(common.screens[name], { exact: true }).first().click();
+    await openSection(page, common.screens[name]);
     await expect(page.getByRole('heading', { name: common.screens[name], exact: true })).toBeVisible();
     await stop(name);
   }

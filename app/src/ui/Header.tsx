@@ -7,6 +7,7 @@ import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { space, textGrowth, typography } from './theme';
+import { useIsNarrow } from './useIsNarrow';
 
 interface Props {
   title: string;
@@ -35,16 +36,25 @@ export function TabHeader({ title, subtitle, trailing }: Props) {
 }
 
 /** Heads a screen that was pushed on top of another. */
-export function DetailHeader(titles: Props) {
+export function DetailHeader({ title, subtitle, trailing }: Props) {
   const navigation = useNavigation();
-  const { title } = titles;
+  // On a small phone, a badge wraps the title, and a subtitle beside the button would wrap too.
+  const isCrowded = useIsNarrow() && Boolean(trailing);
   // Names the browser's tab and its history entry.
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
-    <Row gap="md" style={styles.header}>
-      <BackButton />
-      <Titles variant="heading" {...titles} />
-    </Row>
+    <Stack gap="xs" style={styles.header}>
+      <Row gap="md">
+        <BackButton />
+        <Titles
+          variant="heading"
+          title={title}
+          subtitle={isCrowded ? undefined : subtitle}
+          trailing={trailing}
+        />
+      </Row>
+      {isCrowded && <Subtitle text={subtitle} />}
+    </Stack>
   );
 }
 
@@ -57,7 +67,6 @@ function BackButton() {
   return <IconButton icon="arrow-back" label={t('common.back')} onPress={leave} />;
 }
 
-/** The subtitle runs on under `trailing`, which leaves it room on a small phone. */
 function Titles({ variant, title, subtitle, trailing }: Props & { variant: 'title' | 'heading' }) {
   return (
     <Stack grow style={variant === 'title' && styles.tabTitles}>
@@ -67,12 +76,17 @@ function Titles({ variant, title, subtitle, trailing }: Props & { variant: 'titl
         </Text>
         {trailing}
       </Row>
-      {subtitle ? (
-        <Text variant="meta" maxFontSizeMultiplier={textGrowth.limited}>
-          {subtitle}
-        </Text>
-      ) : null}
+      <Subtitle text={subtitle} />
     </Stack>
+  );
+}
+
+function Subtitle({ text }: { text?: string }) {
+  if (!text) return null;
+  return (
+    <Text variant="meta" maxFontSizeMultiplier={textGrowth.limited}>
+      {text}
+    </Text>
   );
 }
 

@@ -14,7 +14,7 @@ export interface SheetProps {
   message?: string;
   /** Also called by a tap outside, Android's back button and the Escape key. */
   onClose: () => void;
-  /** Scrolls when it is long. */
+  /** Scrolls, with the message, when it is long. */
   children?: ReactNode;
   /** Buttons that stay in view. A sheet without them gets a close button. */
   footer?: ReactNode;
@@ -55,10 +55,14 @@ export function Sheet({ visible, title, message, onClose, children, footer }: Sh
             <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={textGrowth.limited}>
               {title}
             </Text>
-            {footer ? null : <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+            {footer ? null : (
+              <View style={styles.close}>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </View>
+            )}
           </Row>
           <ScrollView
-            {...focusableRegion(message ?? title)}
+            {...focusableRegion(message ?? title, message || children ? 0 : -1)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.gutter}
           >
@@ -89,6 +93,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   gutter: { paddingHorizontal: space.gutter, gap: space.sm },
+  // The button is taller than a title, and would push the message away from it.
+  close: { marginVertical: -space.xs },
   below: { marginTop: space.xs },
   footer: { marginTop: space.between },
 });

@@ -34,4 +34,4 @@ export * from './Touchable';
 export * from './Wordmark';
 export * from './useAppFonts';
 export * from './useIsNarrow';
-export { useKeyboardOpen } from './useKeyboardOpen';
+export * from './useKeyboardOpen';

@@ -3,7 +3,7 @@ import { countsTowardsRate, type CourseAttendance, rateOf } from '@university-st
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/platform/format';
-import { colors, HeroCard, Row, space, Stack, Text } from '@/ui';
+import { colors, HeroCard, Row, space, Stack, Text, textGrowth } from '@/ui';
 import { isBelowMinimum } from './rosterFilter';
 import { useMinimum } from './useMinimum';
 
@@ -17,21 +17,31 @@ export function Summary({ report: { rate, blocks, students } }: { report: Course
     <HeroCard>
       <Row spread gap="md">
         <Stack>
-          <Text variant="label" color="heroMuted">
+          <Text variant="label" color="heroMuted" maxFontSizeMultiplier={textGrowth.limited}>
             {t('courses.summary.label')}
           </Text>
-          <Text variant="figure" color="onHero" maxFontSizeMultiplier={1.3}>
+          <Text variant="figure" color="onHero">
             {rate === null ? '–' : format.percent(rate)}
           </Text>
         </Stack>
         <Stack grow>
-          <Text variant="strong" color="accent" style={styles.figures}>
+          <Text
+            variant="strong"
+            color="accent"
+            maxFontSizeMultiplier={textGrowth.limited}
+            style={styles.figures}
+          >
             {t('courses.summary.closed', {
               closed: classes.filter(countsTowardsRate).length,
               total: classes.length,
             })}
           </Text>
-          <Text variant="meta" color="heroMuted" style={styles.figures}>
+          <Text
+            variant="meta"
+            color="heroMuted"
+            maxFontSizeMultiplier={textGrowth.limited}
+            style={styles.figures}
+          >
             {rate === null
               ? t('courses.noRate')
               : t('courses.summary.atRisk', {
