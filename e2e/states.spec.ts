@@ -44,6 +44,7 @@ async function visit(page, state, screens, sign) {
     await page.evaluate((address) => {
       history.pushState(null, '', address);
       dispatchEvent(new PopStateEvent('popstate'));
+      return new Promise(requestAnimationFrame);
     }, `/app/${path}`);
     await expect(sign, name).toBeVisible();
     await inspect(page, `${state} ${name}`);

@@ -1,5 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Keyboard, Platform, ScrollView, StyleSheet, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Linking,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
 import { control, launch, press, pressAndroidBack, see, setKeyboard, type } from '../app';
 import { INSETS } from '../device';
 
@@ -7,6 +15,20 @@ import { INSETS } from '../device';
 export function screenCases(demo) {
   const openBlock = async (path = '') => launch('teacher', `blocks/${(await demo.todaysBlock(1)).id}${path}`);
   const page = () => screen.UNSAFE_getAllByProps({ role: 'main' }).at(-1);
+
+  test('a link that arrives at Sign-in waits for it, and Back then leads Home', async () => {
+    await launch();
+    await type('Institutional username', 'teacher');
+    const [, onLink] = Linking.addEventListener.mock.lastCall;
+    // In development, React Navigation calls the link unhandled although it keeps it.
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    await act(() => onLink({ url: 'universitystaff://app/courses/MAT120-1' }));
+    await type('Password', 'demo');
+    await press('Sign in');
+    await control('Notify students');
+    await press('Back');
+    expect(await see('Hello, Camila')).toBeVisible();
+  });
 
   test('a screen keeps clear of the notch and the home bar, and sits right on the keyboard', async () => {
     await openBlock('/logbook');
