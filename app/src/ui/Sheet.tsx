@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dotted } from '@/platform/text';
 import { focusableRegion } from './focusableRegion';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
@@ -62,7 +63,7 @@ export function Sheet({ visible, title, message, onClose, children, footer }: Sh
             )}
           </Row>
           <ScrollView
-            {...focusableRegion(message ?? title, message || children ? 0 : -1)}
+            {...focusableRegion(dotted(title, message), message || children ? 0 : -1)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.gutter}
           >
