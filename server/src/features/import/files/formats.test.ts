@@ -187,6 +187,20 @@ describe('workbooks', () => {
     ]);
   });
 
+  test('a tab that holds only a chart is skipped, and a lost sheet is not', async () => {
+    const parts = unzipSync(
+      await workbook({ Gráfico1: [[1]], students: [HEADER, ...STUDENTS.map(Object.values)] }),
+    );
+    const links = 'xl/_rels/workbook.xml.rels';
+    const asChart = (link) => link.replaceAll('worksheet', 'chartsheet');
+    parts[links] = strToU8(strFromU8(parts[links]).replace(/<Relationship [^>]*sheet1\.xml[^>]*>/, asChart));
+    parts['xl/chartsheets/sheet1.xml'] = strToU8('<chartsheet/>');
+    delete parts['xl/worksheets/sheet1.xml'];
+    expect(await read('term.xlsx', zipSync(parts))).toMatchObject({ rows: STUDENTS, problems: [] });
+    delete parts['xl/worksheets/sheet2.xml'];
+    expect((await read('term.xlsx', zipSync(parts))).problems).toEqual([expect.stringContaining('damaged')]);
+  });
+
   test('a damaged or empty workbook and an older format are refused', async () => {
     const bytes = await workbook({ students: [HEADER] });
     for (const damaged of [bytes.subarray(0, bytes.length / 2), CLEAN, '']) {
