@@ -118,6 +118,16 @@ test('text outlives an expired session, and comes back to its author alone', asy
   await expect(page.getByRole('heading', { name: 'Hello, Camila' })).toBeVisible();
 });
 
+test('text outlives a reload, in one editor', async ({ page }) => {
+  await topic(page).fill('Separable equations');
+  page.once('dialog', (question) => question.accept());
+  await page.reload();
+  await expect(topic(page)).toHaveValue('Separable equations');
+  await button(page, 'Save').click();
+  await button(page, 'Done').click();
+  await expect(page.getByRole('heading', { name: 'Hello, Camila' })).toBeVisible();
+});
+
 test("a co-teacher reads another's entry, and cannot edit it", async ({ page, demo, allowError }) => {
   allowError(/status of 401/);
   const [entry] = await (await demo.as('teacher')).get('/logbook?sectionId=MAT120-1');

@@ -1,5 +1,5 @@
 // The browser tests cannot load the phone's own files, nor catch text that stands outside a Text.
-import { control, launch, press, pressText, see, setAppState, setUpApp, type } from './testing/app';
+import { control, launch, press, pressText, see, restart, setAppState, setUpApp, type } from './testing/app';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { create } from 'axios';
 import { setStringAsync } from 'expo-clipboard';
@@ -153,6 +153,15 @@ describe('a teacher', () => {
     await control('Password');
     await launch('teacher');
     expect(await control('Topic')).toHaveDisplayValue('Half a thought');
+  });
+
+  test('gets typed text back when the phone has ended the app in the background', async () => {
+    await launch('teacher', `blocks/${(await demo.todaysBlock(2)).id}/logbook`);
+    await type('Topic', 'Interrupted');
+    setAppState('background');
+    await restart();
+    setAppState('active');
+    expect(await control('Topic')).toHaveDisplayValue('Interrupted');
   });
 });
 
