@@ -47,8 +47,8 @@ export const common = wording(
     required: 'This field is required',
     tooLong: 'Use at most {{limit}} characters',
     percent: '{{value}}%',
-    students_one: '{{count}} student',
-    students_other: '{{count}} students',
+    students_one: '{{count}}\u00a0student',
+    students_other: '{{count}}\u00a0students',
     role: { academic: 'Academic', official: 'Official' },
     blockState: {
       scheduled: 'Scheduled',
@@ -106,7 +106,7 @@ export const common = wording(
     required: 'Este campo es obligatorio',
     tooLong: 'Usa como máximo {{limit}} caracteres',
     percent: '{{value}}%',
-    students_one: '{{count}} estudiante',
+    students_one: '{{count}}\u00a0estudiante',
     students_other: '{{count}}\u00a0estudiantes',
     role: { academic: 'Personal académico', official: 'Personal administrativo' },
     blockState: {

@@ -14,7 +14,7 @@ const all = (selector: string, within: ParentNode | null = document) => [
 ];
 
 const isOnScreen = (element?: Element | null) =>
-  element && element !== document.body && element.getClientRects().length > 0 && !element.closest('[inert]');
+  element && element !== document.body && !element.closest('[inert]') && element.getClientRects().length > 0;
 
 /** Gives a focus that has left the screen to `preferred`, or else to the title, which a screen reader then says. */
 function rescueFocus(preferred?: HTMLElement) {
@@ -33,7 +33,9 @@ export function moveFocusWith(state: NavigationState | undefined) {
   const isDrawerOpen = all(DRAWER_ENTRY).some(isOnScreen);
   const depth = (state?.index ?? 0) + Number(isDrawerOpen);
   while (openers.length < depth) openers.push(lastFocused);
-  rescueFocus(openers.splice(depth)[0]);
+  const [opener] = openers.splice(depth);
+  // Measuring now would lay the page out twice in the frame of the tap.
+  requestAnimationFrame(() => rescueFocus(opener));
 }
 
 /** The control that an arrow key leads to: the next choice of a group, or the same button of the next row. */

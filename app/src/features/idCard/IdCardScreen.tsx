@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { isCardValid } from '@university-staff/core/idCard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,7 +21,6 @@ export function IdCardScreen() {
   const format = useFormat();
   const online = useOnline();
   const sizes = useCardSizes();
-  const isShown = useIsFocused();
   const university = useUniversity();
   const idKey = useSession((session) => session.idKey);
   const signedIn = useStaff();
@@ -55,8 +53,7 @@ export function IdCardScreen() {
           </Text>
         )}
         {!isValid && <Notice tone="danger" message={t('idCard.expired')} />}
-        {/* Out of sight, the countdown would still redraw every second. */}
-        {isValid && isShown && idKey && <RotatingCode idKey={idKey} />}
+        {isValid && idKey && <RotatingCode idKey={idKey} />}
       </HeroCard>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { IdKey } from '@university-staff/core/auth';
 import { SECOND } from '@university-staff/core/calendar';
 import { QR_PERIOD, qrPayload } from '@university-staff/core/idCard';
@@ -24,7 +25,8 @@ export function RotatingCode({ idKey }: { idKey: IdKey }) {
 
 function Countdown() {
   const { t } = useTranslation();
-  const left = QR_PERIOD - (useNow(SECOND) % QR_PERIOD);
+  // Out of sight, it need not redraw every second.
+  const left = QR_PERIOD - (useNow(useIsFocused() ? SECOND : QR_PERIOD) % QR_PERIOD);
   return (
     <Stack gap="sm">
       <ProgressBar value={left / QR_PERIOD} onHero />
