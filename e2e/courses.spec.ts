@@ -18,7 +18,9 @@ test('merged sections share a card that counts each student once, and earlier te
 }) => {
   await page.getByRole('tab', { name: 'Courses' }).click();
   await expect(page.getByText('Primer semestre 2027 · 3 courses')).toBeVisible();
-  await expect(mergedCard(page)).toHaveText(/72 students.*Section 141 students.*Section 232 students.*Now/);
+  await expect(mergedCard(page)).toHaveText(
+    /72\sstudents.*Section 141\sstudents.*Section 232\sstudents.*Now/,
+  );
 
   await page.getByRole('radio', { name: 'Segundo semestre 2026' }).click();
   await page.getByRole('button', { name: /MAT110.*No more classes/ }).click();

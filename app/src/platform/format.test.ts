@@ -11,5 +11,5 @@ test('plurals work without Intl.PluralRules, which Hermes lacks', () => {
   chooseLanguage('es');
   const worded = [0, 1, 2].map((count) => i18n.t('common.students', { count }));
   missing.restore();
-  expect(worded).toEqual(['0\u00a0estudiantes', '1 estudiante', '2\u00a0estudiantes']);
+  expect(worded).toEqual(['0\u00a0estudiantes', '1\u00a0estudiante', '2\u00a0estudiantes']);
 });

@@ -22,7 +22,7 @@ export function screenCases(demo) {
     const [, onLink] = Linking.addEventListener.mock.lastCall;
     // In development, React Navigation calls the link unhandled although it keeps it.
     jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
-    await act(() => onLink({ url: 'universitystaff://app/courses/MAT120-1' }));
+    act(() => onLink({ url: 'universitystaff://app/courses/MAT120-1' }));
     await type('Password', 'demo');
     await press('Sign in');
     await control('Notify students');
